@@ -1,0 +1,33 @@
+// These packages publish only ES modules or untranspiled React Native source.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'color',
+  'd3-',
+  'internmap',
+  'immer',
+  'react-redux',
+]
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+    testMatch: ['**/*.test.js'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  }
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first render in a file includes transforming React Native on a cold cache.
+  testTimeout: 120_000,
+}

@@ -1,0 +1,4 @@
+export * from './fields'
+export * from './matchSchema'
+export * from './presetSchema'
+export * from './settingsSchema'
