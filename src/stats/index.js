@@ -1,0 +1,3 @@
+export * from './months'
+export * from './seasons'
+export * from './totals'
