@@ -1,0 +1,4 @@
+// The watch bundles this module, so it does not export heatmap/, which depends on d3-contour.
+export { analyzeTrack } from './analyzeTrack'
+export { createWorkoutSummary } from './createWorkoutSummary'
+export { decodeWorkout, encodeWorkout } from './workoutCodec'
