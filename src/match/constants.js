@@ -27,3 +27,6 @@ export const SENDING_OFF_OFFENCES = [
   'denyingGoalByFoul',
   'offensiveLanguage',
 ]
+
+export const MS_PER_SECOND = 1000
+export const SECONDS_PER_MINUTE = 60
