@@ -1,0 +1,6 @@
+export * from './createPersistentStore'
+export * from './createSerialQueue'
+export * from './errors'
+export * from './rows'
+export * from './StorageSlice'
+export * from './versioning'
