@@ -1,0 +1,19 @@
+import { I18n } from 'i18n-js'
+import * as pluralRules from 'make-plural'
+
+import { createFormatter } from './createFormatter'
+import { isRightToLeftLanguage } from './languages'
+
+/** Returns { t, format, language, isRightToLeft } for one language, with its own I18n instance. */
+export function createLocalization({ translations, language, regionCode }) {
+  const i18n = new I18n({ [language]: translations[language] }, { locale: language })
+  // Hermes has no Intl.PluralRules.
+  const getPluralCategory = pluralRules[language] // eslint-disable-line import/namespace
+  i18n.pluralization.register(language, (_i18n, count) => [getPluralCategory(count), 'other'])
+
+  const t = (key, values) => i18n.t(key, values)
+  const isRightToLeft = isRightToLeftLanguage(language)
+  // Western digits in every language, to match the clocks and the shirt numbers.
+  const locale = [language, regionCode, 'u-ca-gregory-nu-latn'].filter(Boolean).join('-')
+  return { t, language, isRightToLeft, format: createFormatter({ locale, isRightToLeft, t }) }
+}

@@ -1,0 +1,5 @@
+export * from './fonts'
+export * from './kitColors'
+export * from './themes'
+export * from './tokens'
+export * from './useThemedStyles'
