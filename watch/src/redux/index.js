@@ -1,0 +1,6 @@
+export * from './ConnectionSlice'
+export * from './createStore'
+export * from './match'
+export * from './PhoneSlice'
+export * from './QueueSlice'
+export * from './StorageSlice'
