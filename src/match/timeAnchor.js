@@ -1,0 +1,18 @@
+/**
+ * Match time (`nowMs`, `kickoffMs`, `endedMs`) equals wall time at the kickoff and then advances
+ * with the monotonic clock. An anchor pairs one match time with a reading of the device's clocks.
+ *
+ * @typedef {{ bootId: string | number, monotonicMs: number, wallMs: number }} ClockReading
+ * @typedef {ClockReading & { nowMs: number }} TimeAnchor
+ */
+
+/** Returns the anchor for `reading`. A null previousAnchor starts match time at wall time. */
+export function advanceTimeAnchor(previousAnchor, reading) {
+  if (!previousAnchor) return { ...reading, nowMs: reading.wallMs }
+  // The monotonic clock restarts at a reboot, so only wall time can measure that interval.
+  const intervalMs =
+    reading.bootId === previousAnchor.bootId
+      ? reading.monotonicMs - previousAnchor.monotonicMs
+      : reading.wallMs - previousAnchor.wallMs
+  return { ...reading, nowMs: previousAnchor.nowMs + Math.max(0, intervalMs) }
+}
