@@ -1,0 +1,2 @@
+export { MAX_SQUAD_TEXT_BYTES, parseSquadText } from './parseSquadText'
+export { getNextFreeNumber, mergePlayers, movePlayer } from './squadEdits'

@@ -1,0 +1,59 @@
+import { cleanName, hasContent } from './cleanText'
+import { isMajority, isRowIndexSequence, isShirtNumber } from './columnValues'
+import { readListRows } from './readListRows'
+import { readNumberCell } from './readTokens'
+
+function readColumnNumbers(rows, index) {
+  return rows.map(({ cells }) => readNumberCell(cells[index] ?? '')).filter((n) => n !== null)
+}
+
+/** Returns the indexes of the columns that can hold the shirt numbers; several if ambiguous. */
+function findNumberIndexes(rows, { numberColumns }) {
+  const columns = numberColumns.map((column) => ({
+    ...column,
+    numbers: readColumnNumbers(rows, column.index),
+  }))
+  // An empty "Shirt" column stays a candidate, or the row index would be read in its place.
+  const plausibleColumns = columns.filter(
+    ({ numbers }) => numbers.length === 0 || isMajority(numbers, isShirtNumber),
+  )
+  const candidates = plausibleColumns.length > 0 ? plausibleColumns : columns
+  const topRank = Math.max(...candidates.map(({ rank }) => rank))
+  const topColumns = candidates.filter(({ rank }) => rank === topRank)
+  const hasRowIndex = topColumns.length === 2 && isRowIndexSequence(topColumns[0].numbers)
+  return topColumns.slice(hasRowIndex ? 1 : 0).map(({ index }) => index)
+}
+
+function readName(cells, { nameIndexes, numberColumns }) {
+  if (nameIndexes.length > 0) {
+    return cleanName(nameIndexes.map((index) => cells[index] ?? '').join(' '))
+  }
+  const otherCells = cells.filter((_, index) => !numberColumns.some((c) => c.index === index))
+  return otherCells.map(cleanName).find(Boolean) ?? ''
+}
+
+function readRow(row, header, numberIndexes) {
+  const { cells, delimiter } = row
+  if (delimiter === null) return readListRows([row])[0]
+  if (header.isRepeated || numberIndexes.length > 1) return { errorCode: 'severalNumbers' }
+  if (numberIndexes.length === 0 && cells.some((cell) => readNumberCell(cell) !== null)) {
+    return { errorCode: 'unknownNumberColumn' }
+  }
+
+  const name = readName(cells, header)
+  const numberCell = cells[numberIndexes[0]] ?? ''
+  const number = readNumberCell(numberCell)
+  if (number === null && /\d/.test(numberCell) && name !== '') return { errorCode: 'invalidNumber' }
+  // The name cell can hold both values, as in "7 Sam Reid".
+  if (number === null) return readListRows([{ cells: [name], delimiter: null }])[0]
+
+  const extraCells = cells.slice(header.columnCount).filter(hasContent)
+  if (extraCells.some((cell) => cleanName(cell) !== '')) return { errorCode: 'extraCells' }
+  return { players: [{ number, name }], isNumberFirst: true }
+}
+
+/** Reads the rows under header (see readHeader). Returns one reading per row, as readListRows. */
+export function readTableRows(rows, header) {
+  const numberIndexes = findNumberIndexes(rows, header)
+  return rows.map((row) => readRow(row, header, numberIndexes))
+}
