@@ -11,3 +11,18 @@ export function getMedian(values) {
 export function getSum(values) {
   return values.reduce((sum, value) => sum + value, 0)
 }
+
+export function getMean(values) {
+  return getSum(values) / values.length
+}
+
+/** Returns `values` as arrays that share a result of `getKey`, in order of first appearance. */
+export function groupValues(values, getKey) {
+  const groups = new Map()
+  for (const value of values) {
+    const key = getKey(value)
+    if (!groups.has(key)) groups.set(key, [])
+    groups.get(key).push(value)
+  }
+  return [...groups.values()]
+}

@@ -1,0 +1,122 @@
+import { projectTrack } from './projectTrack'
+import { getMean, getQuantile, getSum, groupValues } from './statistics'
+import { createSteps, getMagnitude } from './steps'
+
+export const FULL_SIZE_PITCH = { lengthM: 105, widthM: 68 }
+
+const MIN_LENGTH_M = 25
+// A referee stays out of the goal areas, and covers about this fraction of the length.
+const COVERED_LENGTH_FRACTION = 0.8
+
+const RUNNING_SPEED_MPS = 2
+const MIN_RUNNING_FRACTION = 0.2
+const EDGE_MINUTE_COUNT = 2
+const USUAL_EXTENT_QUANTILE = 0.9
+const EXCURSION_MARGIN_FRACTION = 0.25
+
+const RIGHT_ANGLE_RAD = Math.PI / 2
+const ANGLE_COUNT = 12
+const ANGLES_RAD = Array.from(
+  { length: ANGLE_COUNT },
+  (_, index) => (index * RIGHT_ANGLE_RAD) / ANGLE_COUNT,
+)
+
+/** Returns the positions while running, grouped by minute. Leaving the pitch is mostly walking. */
+function groupRunningPoints(steps) {
+  const speedsMps = steps.map(({ velocity }) => getMagnitude(velocity))
+  const minSpeedMps = Math.min(RUNNING_SPEED_MPS, getQuantile(speedsMps, 1 - MIN_RUNNING_FRACTION))
+  const points = steps
+    .filter((step, index) => !step.isJump && speedsMps[index] >= minSpeedMps)
+    .flatMap(({ start, end }) => [start, end])
+  return groupValues(points, ({ t }) => Math.floor(t / 60))
+}
+
+/** Returns the furthest coordinate of each minute's points in the direction `angleRad`. */
+function getExtents(minutes, angleRad) {
+  const cos = Math.cos(angleRad)
+  const sin = Math.sin(angleRad)
+  return minutes.map((points) =>
+    points.reduce((max, { x, y }) => Math.max(max, x * cos + y * sin), -Infinity),
+  )
+}
+
+/** Removes each minute that goes far beyond the area of the other minutes. */
+function removeExcursions(minutes) {
+  const excursions = new Set()
+  for (const angleRad of [0, 0.5, 1, 1.5].map((factor) => factor * RIGHT_ANGLE_RAD)) {
+    const sides = [getExtents(minutes, angleRad), getExtents(minutes, angleRad + Math.PI)]
+    const usualExtentsM = sides.map((extents) => getQuantile(extents, USUAL_EXTENT_QUANTILE))
+    const marginM = EXCURSION_MARGIN_FRACTION * getSum(usualExtentsM)
+    minutes.forEach((minute, index) => {
+      if (sides.some((extents, side) => extents[index] > usualExtentsM[side] + marginM)) {
+        excursions.add(minute)
+      }
+    })
+  }
+  return minutes.filter((minute) => !excursions.has(minute))
+}
+
+function getEdgeM(minutes, angleRad) {
+  const extents = getExtents(minutes, angleRad).sort((a, b) => b - a)
+  return getMean(extents.slice(0, EDGE_MINUTE_COUNT))
+}
+
+/** Returns the size and the middle of the covered area along the axis at `angleRad`. */
+function measureAxis(minutes, angleRad) {
+  const maxM = getEdgeM(minutes, angleRad)
+  const minM = -getEdgeM(minutes, angleRad + Math.PI)
+  return { angleRad, sizeM: maxM - minM, middleM: (maxM + minM) / 2 }
+}
+
+function measureRectangle(minutes, angleRad) {
+  return [measureAxis(minutes, angleRad), measureAxis(minutes, angleRad + RIGHT_ANGLE_RAD)]
+}
+
+/**
+ * Returns the angle of the smallest bounding rectangle. The principal axis would follow the
+ * referee's diagonal. The area repeats every 90°, and the minimum of a sinusoid fitted to all
+ * angles is less sensitive to noise than the smallest single area.
+ */
+function findRectangleAngleRad(minutes) {
+  let cosineSum = 0
+  let sineSum = 0
+  for (const angleRad of ANGLES_RAD) {
+    const [first, second] = measureRectangle(minutes, angleRad)
+    cosineSum += first.sizeM * second.sizeM * Math.cos(4 * angleRad)
+    sineSum += first.sizeM * second.sizeM * Math.sin(4 * angleRad)
+  }
+  return Math.atan2(-sineSum, -cosineSum) / 4
+}
+
+/** Returns the result of fitPitch for the result of createSteps. */
+export function fitPitchToSteps(steps) {
+  const minutes = removeExcursions(groupRunningPoints(steps))
+  if (minutes.length === 0) return null
+
+  const angleRad = findRectangleAngleRad(minutes)
+  const [first, second] = measureRectangle(minutes, angleRad)
+  const [longAxis, shortAxis] = first.sizeM >= second.sizeM ? [first, second] : [second, first]
+  const estimatedLengthM = Math.min(
+    FULL_SIZE_PITCH.lengthM,
+    longAxis.sizeM / COVERED_LENGTH_FRACTION,
+  )
+  const lengthM = Math.max(MIN_LENGTH_M, estimatedLengthM, longAxis.sizeM)
+  return {
+    rotationDeg: (longAxis.angleRad * 180) / Math.PI,
+    lengthM,
+    widthM: Math.max((lengthM * FULL_SIZE_PITCH.widthM) / FULL_SIZE_PITCH.lengthM, shortAxis.sizeM),
+    center: {
+      x: first.middleM * Math.cos(angleRad) - second.middleM * Math.sin(angleRad),
+      y: first.middleM * Math.sin(angleRad) + second.middleM * Math.cos(angleRad),
+    },
+  }
+}
+
+/**
+ * Returns `{ rotationDeg, lengthM, widthM, center }`, or null if `track` has no usable positions.
+ * `rotationDeg` is the long axis, counterclockwise from east. `center` is in the coordinates of
+ * projectTrack.
+ */
+export function fitPitch(track) {
+  return fitPitchToSteps(createSteps(projectTrack(track)))
+}
