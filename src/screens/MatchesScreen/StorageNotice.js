@@ -1,0 +1,77 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { ConfirmationDialog, InlineNotice, showErrorToast, showToast } from '../../components'
+import { useI18n } from '../../i18n'
+import {
+  quarantineDamagedMatches,
+  retryStorage,
+  selectDamagedMatchIds,
+  selectHasMatchIndexFailed,
+  selectWriteFailure,
+} from '../../redux'
+
+function FailureNotice({ failure }) {
+  const { t } = useI18n()
+  const dispatch = useDispatch()
+  const [isRetrying, setIsRetrying] = useState(false)
+
+  async function retry() {
+    setIsRetrying(true)
+    const isWorking = await dispatch(retryStorage())
+    setIsRetrying(false)
+    if (isWorking) showToast(t('storage.notice.retrySucceeded'))
+    else showErrorToast(t('storage.notice.retryFailed'))
+  }
+
+  return (
+    <InlineNotice
+      tone="error"
+      message={t(`storage.notice.${failure}`)}
+      action={{ label: t('common.actions.retry'), isLoading: isRetrying, onPress: retry }}
+    />
+  )
+}
+
+function DamagedMatchesNotice({ count }) {
+  const { t } = useI18n()
+  const dispatch = useDispatch()
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  function removeMatches() {
+    setIsConfirming(false)
+    dispatch(quarantineDamagedMatches()).catch(() =>
+      showErrorToast(t('storage.notice.retryFailed')),
+    )
+  }
+
+  return (
+    <InlineNotice
+      tone="warning"
+      message={t('storage.notice.damaged', { count })}
+      action={{ label: t('storage.notice.remove'), onPress: () => setIsConfirming(true) }}
+    >
+      <ConfirmationDialog
+        isDestructive
+        visible={isConfirming}
+        title={t('storage.notice.removeTitle')}
+        message={t('storage.notice.removeMessage')}
+        confirmLabel={t('storage.notice.remove')}
+        onConfirm={removeMatches}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </InlineNotice>
+  )
+}
+
+/** The most urgent storage problem, with what to do about it. */
+export function StorageNotice() {
+  const writeFailure = useSelector(selectWriteFailure)
+  const hasIndexFailed = useSelector(selectHasMatchIndexFailed)
+  const damagedCount = useSelector(selectDamagedMatchIds).length
+
+  if (writeFailure) return <FailureNotice failure={writeFailure} />
+  if (hasIndexFailed) return <FailureNotice failure="incomplete" />
+  if (damagedCount > 0) return <DamagedMatchesNotice count={damagedCount} />
+  return null
+}

@@ -1,0 +1,2 @@
+export * from './backupFormat'
+export * from './mergeRules'

@@ -1,0 +1,5 @@
+export * from './backup'
+export * from './createMatchStorage'
+export * from './persistence'
+export * from './summaryYears'
+export * from './versionedFiles'
