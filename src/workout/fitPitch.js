@@ -1,6 +1,7 @@
+import { rotatePoint } from './geometry'
+import { measureSpeeds } from './measureSpeeds'
 import { projectTrack } from './projectTrack'
-import { getMean, getQuantile, getSum, groupValues } from './statistics'
-import { createSteps, getMagnitude } from './steps'
+import { getCorrelation, getMean, getQuantile, getSum, groupValues } from './statistics'
 
 export const FULL_SIZE_PITCH = { lengthM: 105, widthM: 68 }
 
@@ -10,9 +11,12 @@ const COVERED_LENGTH_FRACTION = 0.8
 
 const RUNNING_SPEED_MPS = 2
 const MIN_RUNNING_FRACTION = 0.2
-const EDGE_MINUTE_COUNT = 2
+const EDGE_MINUTE_COUNT = 3
 const USUAL_EXTENT_QUANTILE = 0.9
 const EXCURSION_MARGIN_FRACTION = 0.25
+
+// The rectangle's error towards a diagonal whose coordinates have a correlation of 1.
+const DIAGONAL_BIAS_RAD = (8 * Math.PI) / 180
 
 const RIGHT_ANGLE_RAD = Math.PI / 2
 const ANGLE_COUNT = 12
@@ -23,10 +27,10 @@ const ANGLES_RAD = Array.from(
 
 /** Returns the positions while running, grouped by minute. Leaving the pitch is mostly walking. */
 function groupRunningPoints(steps) {
-  const speedsMps = steps.map(({ velocity }) => getMagnitude(velocity))
+  const speedsMps = steps.map(({ speedMps }) => speedMps)
   const minSpeedMps = Math.min(RUNNING_SPEED_MPS, getQuantile(speedsMps, 1 - MIN_RUNNING_FRACTION))
   const points = steps
-    .filter((step, index) => !step.isJump && speedsMps[index] >= minSpeedMps)
+    .filter(({ isJump, speedMps }) => !isJump && speedMps >= minSpeedMps)
     .flatMap(({ start, end }) => [start, end])
   return groupValues(points, ({ t }) => Math.floor(t / 60))
 }
@@ -88,12 +92,20 @@ function findRectangleAngleRad(minutes) {
   return Math.atan2(-sineSum, -cosineSum) / 4
 }
 
-/** Returns the result of fitPitch for the result of createSteps. */
+/** A narrow diagonal still turns the rectangle a few degrees towards itself. */
+function removeDiagonalBias(minutes, angleRad) {
+  const points = minutes.flat().map((point) => rotatePoint(point, -angleRad))
+  const correlation = getCorrelation(points)
+  const [first, second] = measureRectangle(minutes, angleRad)
+  return angleRad - Math.sign(first.sizeM - second.sizeM) * DIAGONAL_BIAS_RAD * correlation
+}
+
+/** Returns the result of fitPitch for the result of measureSpeeds. */
 export function fitPitchToSteps(steps) {
   const minutes = removeExcursions(groupRunningPoints(steps))
   if (minutes.length === 0) return null
 
-  const angleRad = findRectangleAngleRad(minutes)
+  const angleRad = removeDiagonalBias(minutes, findRectangleAngleRad(minutes))
   const [first, second] = measureRectangle(minutes, angleRad)
   const [longAxis, shortAxis] = first.sizeM >= second.sizeM ? [first, second] : [second, first]
   const estimatedLengthM = Math.min(
@@ -105,10 +117,7 @@ export function fitPitchToSteps(steps) {
     rotationDeg: (longAxis.angleRad * 180) / Math.PI,
     lengthM,
     widthM: Math.max((lengthM * FULL_SIZE_PITCH.widthM) / FULL_SIZE_PITCH.lengthM, shortAxis.sizeM),
-    center: {
-      x: first.middleM * Math.cos(angleRad) - second.middleM * Math.sin(angleRad),
-      y: first.middleM * Math.sin(angleRad) + second.middleM * Math.cos(angleRad),
-    },
+    center: rotatePoint({ x: first.middleM, y: second.middleM }, angleRad),
   }
 }
 
@@ -118,5 +127,5 @@ export function fitPitchToSteps(steps) {
  * projectTrack.
  */
 export function fitPitch(track) {
-  return fitPitchToSteps(createSteps(projectTrack(track)))
+  return fitPitchToSteps(measureSpeeds(projectTrack(track)))
 }

@@ -2,5 +2,7 @@
 export { analyzeTrack } from './analyzeTrack'
 export { createWorkoutSummary } from './createWorkoutSummary'
 export { fitPitch, FULL_SIZE_PITCH } from './fitPitch'
+export { getHeartRateLines, summarizeHeartRate } from './heartRate'
+export { getPeriodInterval } from './samples'
 export { SPEED_ZONES } from './speedZones'
 export { decodeWorkout, encodeWorkout } from './workoutCodec'

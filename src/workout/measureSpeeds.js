@@ -1,5 +1,6 @@
+import { getDistance, getMagnitude } from './geometry'
 import { getQuantile } from './statistics'
-import { createSteps, getAdjacentSteps, getDistance, getMagnitude, MAX_SPEED_MPS } from './steps'
+import { createSteps, getAdjacentSteps, MAX_SPEED_MPS } from './steps'
 
 // Over a longer step, a change of velocity is mostly real movement and not noise.
 const MAX_DENSE_STEP_SEC = 1.5

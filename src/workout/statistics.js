@@ -26,3 +26,13 @@ export function groupValues(values, getKey) {
   }
   return [...groups.values()]
 }
+
+/** Returns Pearson's correlation of the points' x and y, or 0 if either is constant. */
+export function getCorrelation(points) {
+  const meanX = getMean(points.map(({ x }) => x))
+  const meanY = getMean(points.map(({ y }) => y))
+  const covariance = getSum(points.map(({ x, y }) => (x - meanX) * (y - meanY)))
+  const varianceX = getSum(points.map(({ x }) => (x - meanX) ** 2))
+  const varianceY = getSum(points.map(({ y }) => (y - meanY) ** 2))
+  return covariance === 0 ? 0 : covariance / Math.sqrt(varianceX * varianceY)
+}

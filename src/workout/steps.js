@@ -1,3 +1,4 @@
+import { getDistance, getMagnitude } from './geometry'
 import { getMedian } from './statistics'
 
 // A shorter signal gap counts as a straight line, which never overstates the distance.
@@ -28,14 +29,6 @@ function correctJump(step, index, steps) {
     getMagnitude(step.velocity) > MAX_SPEED_MPS ||
     getDistance(step.velocity, median) > MAX_ACCELERATION_MPS2 * step.durationSec
   return isJump ? { ...step, velocity: median, isJump } : step
-}
-
-export function getMagnitude({ x, y }) {
-  return Math.hypot(x, y)
-}
-
-export function getDistance(a, b) {
-  return Math.hypot(a.x - b.x, a.y - b.y)
 }
 
 /** Returns the movements between consecutive `points`, without long gaps and position jumps. */

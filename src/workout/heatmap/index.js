@@ -1,0 +1,2 @@
+export { createHeatmap } from './createHeatmap'
+export { fitMatchPitch } from './fitMatchPitch'
