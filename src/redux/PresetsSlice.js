@@ -16,5 +16,13 @@ export const presetsSlice = createSlice({
 
 export const { upsertPreset, removePreset } = presetsSlice.actions
 
+/** Stores a preset. Rejects if it could not be written. */
+export const savePreset =
+  (preset) =>
+  (dispatch, _getState, { flushStorage }) => {
+    dispatch(upsertPreset(preset))
+    return flushStorage()
+  }
+
 export const { selectAll: selectAllPresets, selectById: selectPresetById } =
   presetsAdapter.getSelectors((state) => state.presets)

@@ -5,7 +5,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060
 const EMOJI =
   /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]\u200d?/gu
 const EMOJI_MODIFIERS = /\ufe0f|\u20e3/g
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g
+const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g
 const CHAT_MESSAGE_PREFIX = /^\[\d[^\]]{4,30}\] [^:]{1,40}: /
 
 /** Values that contain digits and are never a shirt number. */
@@ -30,16 +30,20 @@ const PART_SEPARATOR = /(, ?| [-–—/] |: )/
 const LEADING_PUNCTUATION = /^[^\p{L}\d\ufffd"“]+/u
 const TRAILING_PUNCTUATION = /(?<=[^\s,;:#([/=|\-–—])[\s,;:#([/=|\-–—]+$/
 
+/** Converts Arabic-Indic and full-width digits, whose zeros are code points divisible by 16. */
+export function toAsciiDigits(text) {
+  return text.replace(NON_ASCII_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+}
+
 /** Returns line with ASCII digits, spaces and delimiters, and without emoji or chat markup. */
 export function normalizeLine(line) {
-  return line
+  return toAsciiDigits(line)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/🔟/gu, '10')
     .replace(EMOJI_MODIFIERS, '')
     .replace(EMOJI, ' ')
     .replace(/´/g, '’') // NFKC would split this apostrophe into a space and an accent.
     .normalize('NFKC')
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[،、]/g, ',')
     .replace(/؛/g, ';')
     .replace(/[*~]|(?<![\p{L}\d])_|_(?![\p{L}\d])/gu, '')

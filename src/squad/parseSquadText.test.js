@@ -167,6 +167,7 @@ describe('an error', () => {
     ['unknownNumberColumn', 'Name,Age\nSam Reid,14'],
     ['severalNumbers', 'No,Name,No,Name\n1,Ana Costa,7,Sam Reid'],
     ['invalidNumber', 'No,Name\n7.5,Sam Reid'],
+    ['missingNumber', 'No,Name,Position\nTBC,Sam Reid,GK'],
     ['extraCells', 'No,Name\n7,Reid, Sam'],
   ])('%s is reported for a table row', (code, text) => {
     expect(getErrors(text)).toEqual([[2, code]])

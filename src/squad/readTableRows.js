@@ -4,7 +4,9 @@ import { readListRows } from './readListRows'
 import { readNumberCell } from './readTokens'
 
 function readColumnNumbers(rows, index) {
-  return rows.map(({ cells }) => readNumberCell(cells[index] ?? '')).filter((n) => n !== null)
+  return rows
+    .map(({ cells }) => readNumberCell(cells[index] ?? ''))
+    .filter((number) => number !== null)
 }
 
 /** Returns the indexes of the columns that can hold the shirt numbers; several if ambiguous. */
@@ -28,8 +30,18 @@ function readName(cells, { nameIndexes, numberColumns }) {
   if (nameIndexes.length > 0) {
     return cleanName(nameIndexes.map((index) => cells[index] ?? '').join(' '))
   }
-  const otherCells = cells.filter((_, index) => !numberColumns.some((c) => c.index === index))
+  const otherCells = cells.filter(
+    (_, index) => !numberColumns.some((column) => column.index === index),
+  )
   return otherCells.map(cleanName).find(Boolean) ?? ''
+}
+
+function readRowWithoutNumberCell(cells, name) {
+  // The name cell can hold both values, as in "7 Sam Reid".
+  const [reading] = readListRows([{ cells: [name], delimiter: null }])
+  // A name with other details is a player, not a heading, even in the first row.
+  const isPlayerRow = name !== '' && cells.filter(hasContent).length > 1
+  return isPlayerRow && reading.players?.length === 0 ? { errorCode: 'missingNumber' } : reading
 }
 
 function readRow(row, header, numberIndexes) {
@@ -44,8 +56,7 @@ function readRow(row, header, numberIndexes) {
   const numberCell = cells[numberIndexes[0]] ?? ''
   const number = readNumberCell(numberCell)
   if (number === null && /\d/.test(numberCell) && name !== '') return { errorCode: 'invalidNumber' }
-  // The name cell can hold both values, as in "7 Sam Reid".
-  if (number === null) return readListRows([{ cells: [name], delimiter: null }])[0]
+  if (number === null) return readRowWithoutNumberCell(cells, name)
 
   const extraCells = cells.slice(header.columnCount).filter(hasContent)
   if (extraCells.some((cell) => cleanName(cell) !== '')) return { errorCode: 'extraCells' }

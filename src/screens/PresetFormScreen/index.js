@@ -1,0 +1,1 @@
+export { PresetFormScreen } from './PresetFormScreen'

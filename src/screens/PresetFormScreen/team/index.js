@@ -1,0 +1,3 @@
+export { KitScreen } from './KitScreen'
+export { PlayerScreen } from './PlayerScreen'
+export { TeamScreen } from './TeamScreen'

@@ -1,0 +1,1 @@
+export { PresetsScreen } from './PresetsScreen'
