@@ -1,0 +1,65 @@
+import { useId } from 'react'
+import Svg, { Circle, ClipPath, Defs, G, Rect, Text } from 'react-native-svg'
+
+import { FONT_FAMILIES, KIT_COLORS, WATCH_COLORS } from '../theme'
+
+const RING_RADIUS = 90
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS
+
+function FigureText({ fill = WATCH_COLORS.text, ...textProps }) {
+  return <Text fontFamily={FONT_FAMILIES.figure} textAnchor="middle" fill={fill} {...textProps} />
+}
+
+/** A drawing of the watch during a match. */
+export function WatchIllustration({ size }) {
+  const clipId = useId()
+  return (
+    <Svg width={size} height={size} viewBox="0 0 216 216" aria-hidden>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Circle cx={108} cy={108} r={83} />
+        </ClipPath>
+      </Defs>
+      <Rect x={205} y={96} width={11} height={24} rx={4} fill={WATCH_COLORS.kitOutline} />
+      <Circle
+        cx={108}
+        cy={108}
+        r={99}
+        fill={WATCH_COLORS.background}
+        stroke={WATCH_COLORS.surface}
+        strokeWidth={6}
+      />
+      <Circle
+        cx={108}
+        cy={108}
+        r={RING_RADIUS}
+        fill="none"
+        stroke={WATCH_COLORS.running}
+        strokeWidth={5}
+        strokeLinecap="round"
+        strokeDasharray={[0.76 * RING_LENGTH, RING_LENGTH]}
+        transform="rotate(-90 108 108)"
+      />
+      <G clipPath={`url(#${clipId})`}>
+        <Rect x={20} y={128} width={87} height={70} fill={KIT_COLORS.red} />
+        <Rect x={20} y={128} width={87} height={5} fill={KIT_COLORS.white} />
+        <Rect x={109} y={128} width={87} height={70} fill={KIT_COLORS.blue} />
+      </G>
+      <FigureText x={108} y={48} fontSize={16} fill={WATCH_COLORS.secondaryText}>
+        34:08
+      </FigureText>
+      <FigureText x={108} y={98} fontSize={58}>
+        32:48
+      </FigureText>
+      <FigureText x={108} y={120} fontSize={19} fill={WATCH_COLORS.secondaryText}>
+        +1:20
+      </FigureText>
+      <FigureText x={86} y={170} fontSize={38}>
+        2
+      </FigureText>
+      <FigureText x={130} y={170} fontSize={38}>
+        1
+      </FigureText>
+    </Svg>
+  )
+}

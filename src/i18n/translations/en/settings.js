@@ -1,0 +1,36 @@
+export default {
+  subscription: {
+    title: 'Subscription',
+    free: 'Free timer',
+    freeDescription: 'Subscribe for events, reports and workouts',
+    expired: 'Subscription ended',
+    expiredDescription: 'Your matches are kept. Subscribe to open them again.',
+    trial: 'Free trial',
+    active: 'Subscribed',
+    manage: 'Manage subscription',
+  },
+  referee: {
+    title: 'Referee',
+    name: 'Your name',
+    nameHint: 'Shown on new match reports',
+    seasonStart: 'Season starts in',
+    offenceCodes: 'FA offence codes',
+    offenceCodesDescription: 'Adds England’s C1–C7 and S1–S7 to reports',
+  },
+  watch: {
+    title: 'Watch',
+    clockDirection: 'Main clock',
+    clockDirections: { up: 'Counts up', down: 'Counts down' },
+    guideDescription: 'Crown gestures and vibrations',
+  },
+  display: {
+    title: 'Display',
+    language: 'Language',
+    deviceDefault: 'Same as the phone',
+    theme: 'Theme',
+    themes: { light: 'Light', dark: 'Dark' },
+    distanceUnit: 'Distance',
+    distanceUnits: { km: 'Kilometres', mi: 'Miles' },
+  },
+  about: { title: 'About', version: 'Version' },
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native'
+
+import { ListRow } from '../../components'
+import { useI18n } from '../../i18n'
+import { VIBRATION_PATTERNS } from '../../match'
+import { useThemedStyles } from '../../theme'
+
+const MS_PER_DP = 24
+
+/** Draws the pattern of an alert kind to scale: a bar for each pulse. */
+export function VibrationRow({ kind }) {
+  const { t } = useI18n()
+  const styles = useThemedStyles(createStyles)
+  const pattern = VIBRATION_PATTERNS[kind]
+  const pulseCount = Math.ceil(pattern.length / 2)
+  return (
+    <ListRow label={t(`guide.vibrations.kinds.${kind}`)}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('guide.vibrations.pulses', { count: pulseCount })}
+        style={styles.pattern}
+      >
+        {pattern.map((durationMs, index) => (
+          <View
+            key={index}
+            style={[index % 2 === 0 && styles.pulse, { width: durationMs / MS_PER_DP }]}
+          />
+        ))}
+      </View>
+    </ListRow>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    pattern: { flexDirection: 'row' },
+    pulse: { height: 12, borderRadius: 4, backgroundColor: colors.primary },
+  })
