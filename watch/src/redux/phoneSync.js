@@ -1,6 +1,7 @@
 import { connectionSlice } from './ConnectionSlice'
 import { phoneSlice, selectPaywallPromptId, selectPresetDigests } from './PhoneSlice'
 import { deleteQueuedMatch, selectQueuedMatchIds } from './QueueSlice'
+import { selectHasWriteFailed } from './StorageSlice'
 
 // A series of changes from the phone is answered by one inventory, after the last.
 const INVENTORY_DELAY_MS = 1000
@@ -16,22 +17,27 @@ const { statusChanged, newerVersionReceived } = connectionSlice.actions
 
 function sendInventory(delayMs = 0) {
   return (_dispatch, getState, { transfer }) => {
+    // After a failed write any preset may be missing from storage. An empty digest makes the phone
+    // repeat the preset until it is stored.
+    const isStored = !selectHasWriteFailed(getState())
     const digests = Object.entries(selectPresetDigests(getState()))
-    transfer.sendInventory(
-      digests.map(([id, digest]) => ({ id, digest })),
-      delayMs,
-    )
+    const presets = digests.map(([id, digest]) => ({ id, digest: isStored ? digest : '' }))
+    transfer.sendInventory(presets, delayMs)
   }
 }
 
 /** Resolves once the change is stored, which lets the transfer acknowledge it. */
 function applyPhoneChange(action) {
-  return (dispatch, getState, { flushStorage }) => {
+  return async (dispatch, getState, { flushStorage }) => {
     const previousState = getState().phone
     dispatch(action)
-    // The change may come from a delayed message. The inventory makes the phone correct it.
-    if (getState().phone !== previousState) dispatch(sendInventory(INVENTORY_DELAY_MS))
-    return flushStorage()
+    const hasChanged = getState().phone !== previousState
+    try {
+      await flushStorage()
+    } finally {
+      // The change may come from a delayed message. The inventory makes the phone correct it.
+      if (hasChanged) dispatch(sendInventory(INVENTORY_DELAY_MS))
+    }
   }
 }
 

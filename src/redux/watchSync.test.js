@@ -1,0 +1,262 @@
+import { buildMatch, buildPreset } from '../../test/matchBuilders'
+import {
+  advanceTime,
+  ALL_RETRIES_MS,
+  buildEncodedWorkout,
+  startStores,
+} from '../../test/startStores'
+import * as watchRedux from '../../watch/src/redux'
+import {
+  deleteMatch,
+  dismissArrivedMatch,
+  dismissPaywallPrompt,
+  editMatch,
+  loadWorkout,
+  removePreset,
+  selectArrivedMatchId,
+  selectIsPaywallPromptPending,
+  selectIsPresetOnWatch,
+  selectIsUpdateRequired,
+  selectMatchSummaries,
+  selectWatchStatus,
+  updateSettings,
+  upsertPreset,
+} from '.'
+
+const savePreset = (overrides) => upsertPreset({ ...buildPreset(overrides), squad: [] })
+const finishMatch = (overrides, encodedWorkout = null) =>
+  watchRedux.queueFinishedMatch({ match: buildMatch(overrides), encodedWorkout })
+const selectPresetNames = (state) => watchRedux.selectPresets(state).map(({ name }) => name)
+const selectMatchIds = (state) => selectMatchSummaries(state).map(({ id }) => id)
+
+describe('presets', () => {
+  test('copies a saved preset and its squad to the watch', async () => {
+    const { phone, watch } = await startStores()
+    const squad = [
+      { id: 'player-1', presetId: 'preset-1', side: 'home', number: 7, name: 'Özil 李', order: 0 },
+    ]
+    await phone.dispatch(upsertPreset({ ...buildPreset(), squad }))
+    expect(watch.select(watchRedux.selectPresets)).toEqual([{ ...buildPreset(), squad }])
+  })
+
+  test('applies an edit whose updatedAt is earlier than the previous one', async () => {
+    const { phone, watch } = await startStores()
+    await phone.dispatch(savePreset({ name: 'Old', updatedAt: '2030-01-01T00:00:00.000Z' }))
+    await phone.dispatch(savePreset({ name: 'New', updatedAt: '2020-01-01T00:00:00.000Z' }))
+    expect(watch.select(selectPresetNames)).toEqual(['New'])
+  })
+
+  test('deletes a preset that was removed while disconnected, across a phone restart', async () => {
+    const { phone, watch, connection } = await startStores()
+    await phone.dispatch(savePreset())
+    connection.setConnected(false)
+    await phone.dispatch(removePreset('preset-1'))
+    await phone.restart()
+    connection.setConnected(true)
+    await advanceTime()
+    expect(watch.select(selectPresetNames)).toEqual([])
+  })
+
+  test('applies a preset from the inbox when the watch app opens away from the phone', async () => {
+    const { phone, watch, connection } = await startStores()
+    await watch.kill()
+    await phone.dispatch(savePreset())
+    connection.setConnected(false)
+    await watch.launch()
+    expect(watch.select(selectPresetNames)).toEqual(['County Cup'])
+  })
+
+  test('corrects a delayed preset from an earlier launch of the phone app', async () => {
+    const { phone, watch, connection } = await startStores()
+    connection.toWatch.delayNext(60_000)
+    await phone.dispatch(savePreset({ name: 'Old' }))
+    await phone.restart()
+    await phone.dispatch(savePreset({ name: 'New' }))
+    await advanceTime(61_000)
+    expect(watch.select(selectPresetNames)).toEqual(['New'])
+  })
+
+  test('restores the presets of a reinstalled watch app', async () => {
+    const { phone, watch } = await startStores()
+    await phone.dispatch(savePreset())
+    await watch.reinstall()
+    expect(watch.select(selectPresetNames)).toEqual(['County Cup'])
+  })
+
+  test('deletes the presets that a reinstalled phone app does not have', async () => {
+    const { phone, watch } = await startStores()
+    await phone.dispatch(savePreset())
+    await phone.reinstall()
+    expect(watch.select(selectPresetNames)).toEqual([])
+  })
+
+  test('sends each of 50 presets once to a reinstalled watch app', async () => {
+    const { phone, watch, connection } = await startStores()
+    for (let index = 0; index < 50; index += 1) {
+      await phone.dispatch(savePreset({ id: `preset-${index}` }))
+    }
+    await advanceTime(ALL_RETRIES_MS)
+    connection.toWatch.sentMessages.length = 0
+    await watch.reinstall()
+    await advanceTime(ALL_RETRIES_MS)
+    const frames = connection.toWatch.sentMessages
+    expect(frames.filter((frame) => frame.includes('"type":"preset"'))).toHaveLength(50)
+  })
+
+  test('reports a preset as on the watch after a phone restart out of reach', async () => {
+    const { phone, connection } = await startStores()
+    await phone.dispatch(savePreset())
+    connection.setConnected(false)
+    await phone.restart()
+    expect(phone.select(selectIsPresetOnWatch, 'preset-1')).toBe(true)
+  })
+
+  test('does not report an undelivered edit as on the watch', async () => {
+    const { phone, connection } = await startStores()
+    await phone.dispatch(savePreset())
+    connection.setConnected(false)
+    await phone.dispatch(savePreset({ periodMin: 40 }))
+    expect(phone.select(selectIsPresetOnWatch, 'preset-1')).toBe(false)
+  })
+})
+
+describe('settings and entitlement', () => {
+  test('copies only the settings that the watch uses', async () => {
+    const { phone, watch } = await startStores()
+    await phone.dispatch(updateSettings({ language: 'de', refereeName: 'Sam Carter' }))
+    expect(watch.select(watchRedux.selectWatchSettings)).toEqual({
+      language: 'de',
+      distanceUnit: 'km',
+      clockDirection: 'up',
+    })
+  })
+
+  test('unlocks the watch at once after a purchase', async () => {
+    const { watch, environment } = await startStores({ subscription: 'free' })
+    await environment.phone.billing.purchase('yearly')
+    await advanceTime()
+    expect(watch.select(watchRedux.selectEntitlement).active).toBe(true)
+  })
+
+  test('restores the language and the entitlement of a reinstalled watch app', async () => {
+    const { phone, watch } = await startStores()
+    await phone.dispatch(updateSettings({ language: 'ar' }))
+    await watch.reinstall()
+    expect(watch.select(watchRedux.selectWatchSettings).language).toBe('ar')
+    expect(watch.select(watchRedux.selectEntitlement).active).toBe(true)
+  })
+})
+
+describe('matches', () => {
+  test('stores a match with a 105-minute workout and empties the watch queue', async () => {
+    const { phone, watch } = await startStores()
+    await watch.dispatch(finishMatch({}, buildEncodedWorkout(6300)))
+    expect((await phone.dispatch(loadWorkout('match-1'))).track.length).toBeGreaterThan(6000)
+    expect(watch.select(watchRedux.selectQueuedMatchIds)).toEqual([])
+  })
+
+  test('stores a match whose workout is invalid', async () => {
+    const { phone, watch } = await startStores()
+    await watch.dispatch(finishMatch({}, { version: 1, track: 'damaged' }))
+    expect(phone.select(selectMatchIds)).toEqual(['match-1'])
+  })
+
+  test('keeps an invalid match on the watch and delivers the next', async () => {
+    const { phone, watch } = await startStores()
+    await watch.dispatch(finishMatch({ id: 'match-1', homeScore: -1 }))
+    await watch.dispatch(finishMatch({ id: 'match-2' }))
+    expect(phone.select(selectMatchIds)).toEqual(['match-2'])
+    expect(watch.select(watchRedux.selectQueuedMatchIds)).toEqual(['match-1'])
+  })
+
+  test('does not acknowledge a match while the disk of the phone is full', async () => {
+    const { phone, watch } = await startStores()
+    phone.faults.isDiskFull = true
+    await watch.dispatch(finishMatch())
+    await advanceTime(ALL_RETRIES_MS)
+    expect(watch.select(watchRedux.selectQueuedMatchIds)).toEqual(['match-1'])
+  })
+
+  test('keeps an edit when the match is resent', async () => {
+    const { phone, watch, connection } = await startStores()
+    connection.toWatch.dropNext()
+    await watch.dispatch(finishMatch())
+    await phone.dispatch(editMatch('match-1', { venue: 'Mill Lane' }))
+    await advanceTime(5000)
+    expect(phone.select(selectMatchSummaries)).toMatchObject([{ venue: 'Mill Lane' }])
+  })
+
+  test('acknowledges a resent match that was deleted, without restoring it', async () => {
+    const { phone, watch, connection } = await startStores()
+    connection.toWatch.dropNext()
+    await watch.dispatch(finishMatch())
+    await phone.dispatch(deleteMatch('match-1'))
+    await advanceTime(5000)
+    expect(phone.select(selectMatchIds)).toEqual([])
+    expect(watch.select(watchRedux.selectQueuedMatchIds)).toEqual([])
+  })
+
+  test('announces a match only for its first copy', async () => {
+    const { phone, watch, connection } = await startStores()
+    connection.toWatch.dropNext()
+    await watch.dispatch(finishMatch())
+    expect(phone.select(selectArrivedMatchId)).toBe('match-1')
+    await phone.dispatch(dismissArrivedMatch())
+    await advanceTime(5000)
+    expect(phone.select(selectArrivedMatchId)).toBeNull()
+  })
+})
+
+describe('paywall prompt', () => {
+  test('arrives after a disconnection and a watch restart', async () => {
+    const { phone, watch, connection } = await startStores({ subscription: 'free' })
+    connection.setConnected(false)
+    await watch.dispatch(watchRedux.requestPaywallPrompt())
+    await watch.restart()
+    connection.setConnected(true)
+    await advanceTime()
+    expect(phone.select(selectIsPaywallPromptPending)).toBe(true)
+  })
+
+  test('stays dismissed when it is resent after a phone restart', async () => {
+    const { phone, watch, connection } = await startStores({ subscription: 'free' })
+    connection.toWatch.dropNext()
+    await watch.dispatch(watchRedux.requestPaywallPrompt())
+    await phone.dispatch(dismissPaywallPrompt())
+    await phone.restart()
+    await advanceTime(ALL_RETRIES_MS)
+    expect(phone.select(selectIsPaywallPromptPending)).toBe(false)
+  })
+
+  test('appears again for a later tap', async () => {
+    const { phone, watch } = await startStores({ subscription: 'free' })
+    await watch.dispatch(watchRedux.requestPaywallPrompt())
+    await phone.dispatch(dismissPaywallPrompt())
+    await watch.dispatch(watchRedux.requestPaywallPrompt())
+    expect(phone.select(selectIsPaywallPromptPending)).toBe(true)
+  })
+
+  test('is not kept for a user who was subscribed when it arrived', async () => {
+    const { phone, watch, environment } = await startStores()
+    await watch.dispatch(watchRedux.requestPaywallPrompt())
+    environment.phone.billing.setSubscription('expired')
+    expect(phone.select(selectIsPaywallPromptPending)).toBe(false)
+  })
+})
+
+describe('connection', () => {
+  test('shows a disconnection on both devices', async () => {
+    const { phone, watch, connection } = await startStores()
+    connection.setConnected(false)
+    expect(phone.select(selectWatchStatus).isReachable).toBe(false)
+    expect(watch.select(watchRedux.selectIsPhoneReachable)).toBe(false)
+  })
+
+  test('requires an update of the app that receives a newer schemaVersion', async () => {
+    const { phone, watch, connection } = await startStores()
+    await connection.watchChannel.send('{"schemaVersion":2}\n{}')
+    await advanceTime()
+    expect(phone.select(selectIsUpdateRequired)).toBe(true)
+    expect(watch.select(watchRedux.selectIsUpdateRequired)).toBe(false)
+  })
+})
