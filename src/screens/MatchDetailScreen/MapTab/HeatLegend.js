@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
+
+import { useI18n } from '../../../i18n'
+import { useThemedStyles } from '../../../theme'
+
+const BAR_HEIGHT = 8
+
+export function HeatLegend() {
+  const { t, isRightToLeft } = useI18n()
+  const { colors } = useTheme()
+  const styles = useThemedStyles(createStyles)
+  const scale = [colors.turf, ...colors.heatScale]
+
+  return (
+    <View aria-hidden style={styles.row}>
+      <Text variant="bodyMedium" style={styles.label}>
+        {t('map.legend.less')}
+      </Text>
+      <View style={styles.bar}>
+        <Svg width="100%" height={BAR_HEIGHT}>
+          <Defs>
+            <LinearGradient id="heat" x1={isRightToLeft ? 1 : 0} x2={isRightToLeft ? 0 : 1}>
+              {scale.map((color, index) => (
+                <Stop key={color} offset={index / (scale.length - 1)} stopColor={color} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height={BAR_HEIGHT} fill="url(#heat)" />
+        </Svg>
+      </View>
+      <Text variant="bodyMedium" style={styles.label}>
+        {t('map.legend.more')}
+      </Text>
+    </View>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    label: { flexShrink: 1, color: colors.onSurfaceVariant },
+    bar: { flex: 1, minWidth: 48, borderRadius: BAR_HEIGHT / 2, overflow: 'hidden' },
+  })

@@ -1,0 +1,82 @@
+import { useMemo } from 'react'
+import { useSelector } from 'react-redux'
+
+import { EmptyState, Figure, FigureRow, Section } from '../../../components'
+import { NoRouteState } from '../../../components/NoRouteState'
+import { WorkoutLoader } from '../../../components/WorkoutLoader'
+import { useI18n } from '../../../i18n'
+import { selectSettings } from '../../../redux'
+import { summarizeHeartRate } from '../../../workout'
+import { HeartRateCard } from './HeartRateCard'
+import { NoHeartRateState } from './NoHeartRateState'
+import { SpeedZonesCard } from './SpeedZonesCard'
+
+function TotalsCard({ workout, unit }) {
+  const { t, format } = useI18n()
+  return (
+    <Section isPadded>
+      <FigureRow>
+        <Figure
+          value={format.distance(workout.distanceM, unit)}
+          label={t('workout.totals.distance')}
+        />
+        <Figure value={format.number(workout.sprints)} label={t('workout.totals.sprints')} />
+        <Figure
+          value={format.speed(workout.topSpeedKmh, unit)}
+          label={t(`workout.totals.topSpeed.${unit}`)}
+        />
+      </FigureRow>
+    </Section>
+  )
+}
+
+function WorkoutCards({ match, workout }) {
+  const { distanceUnit } = useSelector(selectSettings)
+  const heartRate = useMemo(
+    () => summarizeHeartRate(workout.hrSamples, match.periods),
+    [workout, match.periods],
+  )
+  const heartRateCard = heartRate && (
+    <HeartRateCard match={match} hrSamples={workout.hrSamples} {...heartRate} />
+  )
+  const noHeartRateState = !heartRate && (
+    <NoHeartRateState permission={workout.permissions.heartRate} />
+  )
+
+  if (workout.distanceM === 0) {
+    return (
+      <>
+        {heartRateCard}
+        {noHeartRateState}
+        <NoRouteState workout={workout} />
+      </>
+    )
+  }
+  return (
+    <>
+      <TotalsCard workout={workout} unit={distanceUnit} />
+      {heartRateCard}
+      <SpeedZonesCard zoneDistanceM={workout.zoneDistanceM} unit={distanceUnit} />
+      {noHeartRateState}
+    </>
+  )
+}
+
+export function WorkoutTab({ match }) {
+  const { t } = useI18n()
+  return (
+    <WorkoutLoader matchId={match.id}>
+      {(workout) =>
+        workout ? (
+          <WorkoutCards match={match} workout={workout} />
+        ) : (
+          <EmptyState
+            icon="run"
+            title={t('workout.empty.title')}
+            message={t('workout.empty.message')}
+          />
+        )
+      }
+    </WorkoutLoader>
+  )
+}

@@ -1,0 +1,1 @@
+export { WorkoutTab } from './WorkoutTab'
