@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'd3-',
   'internmap',
   'immer',
+  'make-plural',
   'react-redux',
 ]
 

@@ -1,10 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
 import { useMemo } from 'react'
-import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { useReducedMotion } from 'react-native-reanimated'
 
+import { useStackScreenOptions } from '../components'
 import { useI18n } from '../i18n'
 import {
   CardScreen,
@@ -41,13 +40,8 @@ function createNavigationTheme({ dark, colors }) {
 export function RootNavigator() {
   const { isRightToLeft } = useI18n()
   const theme = useTheme()
-  const isMotionReduced = useReducedMotion()
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme])
-  const screenOptions = {
-    headerShown: false,
-    cardStyle: styles.card,
-    ...(isMotionReduced && { animation: 'fade' }),
-  }
+  const screenOptions = useStackScreenOptions()
 
   return (
     <NavigationContainer
@@ -72,5 +66,3 @@ export function RootNavigator() {
     </NavigationContainer>
   )
 }
-
-const styles = StyleSheet.create({ card: { flex: 1 } })
