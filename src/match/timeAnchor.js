@@ -1,3 +1,5 @@
+const MAX_WALL_DRIFT_MS = 1000
+
 /**
  * Match time (`nowMs`, `kickoffMs`, `endedMs`) equals wall time at the kickoff and then advances
  * with the monotonic clock. An anchor pairs one match time with a reading of the device's clocks.
@@ -15,4 +17,10 @@ export function advanceTimeAnchor(previousAnchor, reading) {
       ? reading.monotonicMs - previousAnchor.monotonicMs
       : reading.wallMs - previousAnchor.wallMs
   return { ...reading, nowMs: previousAnchor.nowMs + Math.max(0, intervalMs) }
+}
+
+/** Returns whether the device rebooted, or its wall clock was changed, between the two readings. */
+export function isTimeAnchorStale(anchor, reading) {
+  const driftMs = reading.wallMs - anchor.wallMs - (reading.monotonicMs - anchor.monotonicMs)
+  return reading.bootId !== anchor.bootId || Math.abs(driftMs) > MAX_WALL_DRIFT_MS
 }

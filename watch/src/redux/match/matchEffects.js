@@ -4,27 +4,11 @@ import { translations } from '../../translations'
 import { selectEntitlement, selectWatchSettings } from '../PhoneSlice'
 import { tryDeviceCall } from './deviceCalls'
 import { saveFinishedMatch } from './finishThunks'
-import {
-  matchSlice,
-  selectIsMatchInProgress,
-  selectMatch,
-  selectMatchState,
-  selectTimeAnchor,
-} from './MatchSlice'
-import { readTimeAnchor } from './matchTime'
+import { matchSlice, selectIsMatchInProgress, selectMatch, selectMatchState } from './MatchSlice'
+import { readTimeAnchor, startTimeAnchorChecks } from './matchTime'
 import { readIsSubscribed } from './setupThunks'
 
-const { subscriptionApplied, timeAnchorAdvanced } = matchSlice.actions
-
-/** After a reboot, stores the new boot's anchor, so that wall time is read only this once. */
-function adoptCurrentBoot() {
-  return (dispatch, getState, { clock }) => {
-    const timeAnchor = selectTimeAnchor(getState())
-    if (timeAnchor && timeAnchor.bootId !== clock.getBootId()) {
-      dispatch(timeAnchorAdvanced(readTimeAnchor(getState(), clock)))
-    }
-  }
-}
+const { subscriptionApplied } = matchSlice.actions
 
 function syncSubscription() {
   return (dispatch, getState, { clock }) => {
@@ -105,9 +89,14 @@ export function startMatchEffects(subscribe) {
       }
     }
 
-    dispatch(adoptCurrentBoot())
+    const stopTimeAnchorChecks = dispatch(startTimeAnchorChecks())
     runChangedEffects()
     if (selectMatchState(getState()) === 'finished') dispatch(saveFinishedMatch())
-    return subscribe(runChangedEffects)
+    const unsubscribe = subscribe(runChangedEffects)
+
+    return () => {
+      unsubscribe()
+      stopTimeAnchorChecks()
+    }
   }
 }

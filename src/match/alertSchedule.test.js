@@ -1,0 +1,88 @@
+import {
+  addEvent,
+  addPause,
+  buildMatchInBreak,
+  buildRunningMatch,
+  toMs,
+} from '../../test/liveMatchBuilders'
+import { getAlertSchedule, getDeferredAlertKind } from './alertSchedule'
+import { formatClock } from './minutes'
+import { adjustAddedTime, pausePlay } from './phases'
+
+function describeSchedule(match, time) {
+  return getAlertSchedule(match, toMs(time)).map(
+    ({ kind, atMs }) => `${formatClock(atMs / 1000)} ${kind}`,
+  )
+}
+
+const getIds = (match, time) => getAlertSchedule(match, toMs(time)).map(({ id }) => id)
+
+test('has no added-time alerts with 0 added minutes', () => {
+  expect(describeSchedule(buildRunningMatch(), '0:00')).toEqual([
+    '44:00 periodWarning',
+    '45:00 periodEnd',
+  ])
+})
+
+test('keeps the regulation end and schedules the added time after a stoppage', () => {
+  expect(describeSchedule(addPause(buildRunningMatch(), '10:00', '13:10'), '13:10')).toEqual([
+    '44:00 periodWarning',
+    '45:00 periodEnd',
+    '48:30 addedTimeWarning',
+    '49:00 addedTimeEnd',
+  ])
+})
+
+test('has no 60 s warning in a 1-minute period', () => {
+  expect(describeSchedule(buildRunningMatch({ periodMin: 1 }), '0:00')).toEqual(['1:00 periodEnd'])
+})
+
+test('omits an alert from the instant it is due', () => {
+  expect(describeSchedule(buildRunningMatch(), '44:00')).toEqual(['45:00 periodEnd'])
+})
+
+test('has only a reminder each minute during a pause', () => {
+  const match = pausePlay(buildRunningMatch(), toMs('43:30'))
+  expect(describeSchedule(match, '43:30').slice(0, 2)).toEqual([
+    '44:30 pauseReminder',
+    '45:30 pauseReminder',
+  ])
+})
+
+test('plays the period end before a sin bin that ends with it', () => {
+  const match = addEvent(buildRunningMatch(), '35:00', { type: 'sinBin' })
+  expect(describeSchedule(match, '44:30')).toEqual(['45:00 periodEnd', '45:00 sinBinEnd'])
+})
+
+test('schedules the end of a break', () => {
+  expect(describeSchedule(buildMatchInBreak(1), '45:00')).toEqual(['60:00 breakEnd'])
+})
+
+test('has no alert for a break of 0 minutes', () => {
+  expect(describeSchedule(buildMatchInBreak(1, { breakMin: 0 }), '45:00')).toEqual([])
+})
+
+test('has no alert when no period follows', () => {
+  expect(describeSchedule(buildMatchInBreak(2, { extraTime: false }), '105:00')).toEqual([])
+})
+
+test('keeps the id of an alert whose target is unchanged', () => {
+  const match = addPause(buildRunningMatch(), '1:00', '1:30')
+  expect(getIds(match, '2:00')[1]).toBe(getIds(buildRunningMatch(), '0:00')[1])
+})
+
+test('gives a moved target a new id', () => {
+  const match = adjustAddedTime(buildRunningMatch(), 1, 0)
+  expect(getIds(adjustAddedTime(match, 1, 0), '0:00')[3]).not.toBe(getIds(match, '0:00')[3])
+})
+
+test.each([
+  ['10:00', '11:00', null],
+  ['43:50', '44:10', 'periodWarning'],
+  ['43:50', '45:10', 'periodEnd'],
+  ['45:00', '45:10', null],
+  ['45:20', '45:40', 'addedTimeWarning'],
+])('after a pause from %s to %s, the deferred alert is %s', (startTime, endTime, expected) => {
+  const match = addPause(buildRunningMatch(), startTime, endTime)
+  expect(getDeferredAlertKind(match, toMs(endTime))).toBe(expected)
+})
