@@ -1,0 +1,17 @@
+/** `teams` is a match summary or a preset. A Quick match has no team names. */
+export function getTeamName(teams, side, t) {
+  return teams[`${side}Name`] || t(`common.sides.${side}`)
+}
+
+/** Returns "Riverside v Oakfield" for a match summary or a preset. */
+export function getFixtureName(teams, t) {
+  return t('matches.fixture', {
+    home: getTeamName(teams, 'home', t),
+    away: getTeamName(teams, 'away', t),
+  })
+}
+
+/** `match` is a match or its summary. */
+export function getCompetitionName(match, t) {
+  return match.competition || t('matches.quickMatch')
+}

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+
+import { EventIcon } from '../../../components/EventIcon'
+import { getTeamName } from '../../../components/matchText'
+import { useI18n } from '../../../i18n'
+import { getScoringSide } from '../../../match'
+import { useThemedStyles } from '../../../theme'
+import { describeEvent } from './eventText'
+
+/**
+ * An event beside its minute, on its team's half of the timeline; an own goal is on the half of
+ * the team that it counts for. `isSingleColumn` gives the text the full width and names the team.
+ */
+export function EventRow({ row, preset, isSingleColumn, onPress, onLongPress }) {
+  const { t, format } = useI18n()
+  const styles = useThemedStyles(createStyles)
+  const { event } = row
+  const { time, title, detail } = describeEvent(row, preset, { t, format })
+  const side = event.type === 'goal' ? getScoringSide(event) : event.side
+  const teamName = getTeamName(preset, side, t)
+  const isAtStart = side === 'home' && !isSingleColumn
+  const spokenParts = new Set([time, teamName, t(`common.eventTypes.${event.type}`), title, detail])
+  const textStyle = isAtStart && styles.textBeforeMinute
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={[...spokenParts].filter(Boolean).join(', ')}
+      accessibilityActions={[{ name: 'longpress', label: t('common.actions.more') }]}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      onAccessibilityAction={onLongPress}
+      testID={`event-${event.id}`}
+    >
+      <View style={[styles.row, isAtStart && styles.reversed]}>
+        {!isSingleColumn && <View style={styles.half} />}
+        <View style={styles.minute}>
+          <Text variant="headlineMedium" maxFontSizeMultiplier={1.4} style={styles.minuteText}>
+            {time}
+          </Text>
+        </View>
+        <View style={[styles.half, isAtStart && styles.reversed]}>
+          <EventIcon type={event.type} isOwnGoal={event.isOwnGoal} />
+          <View style={[styles.texts, isAtStart && styles.textsBeforeMinute]}>
+            <Text variant="titleSmall" style={textStyle}>
+              {title}
+            </Text>
+            {detail !== '' && (
+              <Text variant="bodySmall" style={[styles.detail, textStyle]}>
+                {detail}
+              </Text>
+            )}
+            {isSingleColumn && (
+              <Text variant="bodySmall" style={styles.detail}>
+                {teamName}
+              </Text>
+            )}
+          </View>
+        </View>
+      </View>
+    </TouchableRipple>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      minHeight: 52,
+      paddingHorizontal: 10,
+      paddingVertical: 6,
+    },
+    reversed: { flexDirection: 'row-reverse' },
+    half: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+    minute: {
+      alignItems: 'center',
+      minWidth: 50,
+      paddingHorizontal: 4,
+      borderRadius: 20,
+      backgroundColor: colors.surfaceVariant,
+    },
+    minuteText: { fontSize: 17, writingDirection: 'ltr' },
+    texts: { flex: 1, alignItems: 'flex-start' },
+    textsBeforeMinute: { alignItems: 'flex-end' },
+    // React Native mirrors textAlign in a right-to-left layout and has no 'end' value.
+    textBeforeMinute: { textAlign: 'right' },
+    detail: { color: colors.onSurfaceVariant },
+  })

@@ -1,0 +1,106 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import {
+  AppBar,
+  EmptyState,
+  LoadingState,
+  ScrollContent,
+  useSubscriptionGate,
+} from '../../components'
+import { useI18n } from '../../i18n'
+import { retryStorage, selectAreAllYearsLoaded, selectHasMatchIndexFailed } from '../../redux'
+import { getTotals } from '../../stats'
+import { MonthCard } from './MonthCard'
+import { MonthChart } from './MonthChart'
+import { OffenceChart } from './OffenceChart'
+import { SeasonPicker } from './SeasonPicker'
+import { SeasonTotals } from './SeasonTotals'
+import { useSeason } from './useSeason'
+
+function SeasonStats({ seasonMonths, currentMonth }) {
+  const { t } = useI18n()
+  const { isSubscribed, requireSubscription } = useSubscriptionGate()
+  const summaries = seasonMonths.flatMap((monthGroup) => monthGroup.summaries)
+  if (summaries.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('stats.emptySeason.title')}
+        message={t('stats.emptySeason.message')}
+      />
+    )
+  }
+  return (
+    <>
+      <SeasonTotals totals={getTotals(summaries)} />
+      {isSubscribed ? (
+        <>
+          <MonthChart seasonMonths={seasonMonths} currentMonth={currentMonth} />
+          <OffenceChart summaries={summaries} />
+        </>
+      ) : (
+        <EmptyState
+          icon="lock-outline"
+          title={t('stats.locked.title')}
+          message={t('stats.locked.message')}
+          action={{ label: t('matchDetail.locked.action'), onPress: () => requireSubscription() }}
+        />
+      )}
+    </>
+  )
+}
+
+function StatsContent({ season }) {
+  const { t } = useI18n()
+  const dispatch = useDispatch()
+  const areAllYearsLoaded = useSelector(selectAreAllYearsLoaded)
+  const hasIndexFailed = useSelector(selectHasMatchIndexFailed)
+  if (hasIndexFailed) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('stats.failed.title')}
+        message={t('stats.failed.message')}
+        action={{ label: t('common.actions.retry'), onPress: () => dispatch(retryStorage()) }}
+      />
+    )
+  }
+  if (!areAllYearsLoaded) return <LoadingState />
+  if (!season.hasMatches) {
+    return (
+      <EmptyState
+        icon="chart-bar"
+        title={t('stats.empty.title')}
+        message={t('stats.empty.message')}
+      />
+    )
+  }
+  return (
+    <>
+      <MonthCard monthGroup={season.currentMonth} />
+      <SeasonStats seasonMonths={season.seasonMonths} currentMonth={season.currentMonth} />
+    </>
+  )
+}
+
+export function StatsScreen() {
+  const { t } = useI18n()
+  const [chosenYear, setChosenYear] = useState(null)
+  const season = useSeason(chosenYear)
+  const seasonPicker = season.hasMatches && (
+    <SeasonPicker
+      seasonYears={season.seasonYears}
+      value={season.seasonYear}
+      onChange={setChosenYear}
+    />
+  )
+  return (
+    <>
+      <AppBar title={t('common.tabs.stats')} actions={seasonPicker} />
+      <ScrollContent>
+        <StatsContent season={season} />
+      </ScrollContent>
+    </>
+  )
+}
