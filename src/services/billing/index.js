@@ -1,0 +1,3 @@
+export { createAppStore } from './appStore'
+export { createBilling } from './createBilling'
+export { createPlayStore } from './playStore'

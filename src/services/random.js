@@ -1,0 +1,6 @@
+import { randomUUID } from 'expo-crypto'
+
+export const random = {
+  createId: () => randomUUID(),
+  getFraction: () => Math.random(),
+}
