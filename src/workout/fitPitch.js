@@ -11,9 +11,10 @@ const COVERED_LENGTH_FRACTION = 0.8
 
 const RUNNING_SPEED_MPS = 2
 const MIN_RUNNING_FRACTION = 0.2
+const MAX_WALK_IN_PLAY_SEC = 45
 const EDGE_MINUTE_COUNT = 3
 const USUAL_EXTENT_QUANTILE = 0.9
-const EXCURSION_MARGIN_FRACTION = 0.25
+const EXCURSION_MARGIN_FRACTION = 0.4
 
 // The rectangle's error towards a diagonal whose coordinates have a correlation of 1.
 const DIAGONAL_BIAS_RAD = (8 * Math.PI) / 180
@@ -25,13 +26,26 @@ const ANGLES_RAD = Array.from(
   (_, index) => (index * RIGHT_ANGLE_RAD) / ANGLE_COUNT,
 )
 
-/** Returns the positions while running, grouped by minute. Leaving the pitch is mostly walking. */
-function groupRunningPoints(steps) {
+/**
+ * Returns the positions while running and during short walks between runs, grouped by minute.
+ * A walk to the changing room is longer, or no run follows it.
+ */
+function groupPointsInPlay(steps) {
   const speedsMps = steps.map(({ speedMps }) => speedMps)
   const minSpeedMps = Math.min(RUNNING_SPEED_MPS, getQuantile(speedsMps, 1 - MIN_RUNNING_FRACTION))
-  const points = steps
-    .filter(({ isJump, speedMps }) => !isJump && speedMps >= minSpeedMps)
-    .flatMap(({ start, end }) => [start, end])
+  const points = []
+  let walkPoints = []
+  let lastRunSec = -Infinity
+  for (const { start, speedMps } of steps.filter(({ isJump }) => !isJump)) {
+    if (speedMps < minSpeedMps) {
+      walkPoints.push(start)
+      continue
+    }
+    if (start.t - lastRunSec <= MAX_WALK_IN_PLAY_SEC) points.push(...walkPoints)
+    points.push(start)
+    walkPoints = []
+    lastRunSec = start.t
+  }
   return groupValues(points, ({ t }) => Math.floor(t / 60))
 }
 
@@ -44,20 +58,22 @@ function getExtents(minutes, angleRad) {
   )
 }
 
-/** Removes each minute that goes far beyond the area of the other minutes. */
+/** Removes each minute that goes far beyond the usual area, and the minutes before and after. */
 function removeExcursions(minutes) {
-  const excursions = new Set()
+  const excursionIndexes = new Set()
   for (const angleRad of [0, 0.5, 1, 1.5].map((factor) => factor * RIGHT_ANGLE_RAD)) {
     const sides = [getExtents(minutes, angleRad), getExtents(minutes, angleRad + Math.PI)]
     const usualExtentsM = sides.map((extents) => getQuantile(extents, USUAL_EXTENT_QUANTILE))
     const marginM = EXCURSION_MARGIN_FRACTION * getSum(usualExtentsM)
-    minutes.forEach((minute, index) => {
+    minutes.forEach((_, index) => {
       if (sides.some((extents, side) => extents[index] > usualExtentsM[side] + marginM)) {
-        excursions.add(minute)
+        excursionIndexes.add(index)
       }
     })
   }
-  return minutes.filter((minute) => !excursions.has(minute))
+  return minutes.filter((_, index) =>
+    [-1, 0, 1].every((offset) => !excursionIndexes.has(index + offset)),
+  )
 }
 
 function getEdgeM(minutes, angleRad) {
@@ -102,7 +118,7 @@ function removeDiagonalBias(minutes, angleRad) {
 
 /** Returns the result of fitPitch for the result of measureSpeeds. */
 export function fitPitchToSteps(steps) {
-  const minutes = removeExcursions(groupRunningPoints(steps))
+  const minutes = removeExcursions(groupPointsInPlay(steps))
   if (minutes.length === 0) return null
 
   const angleRad = removeDiagonalBias(minutes, findRectangleAngleRad(minutes))
