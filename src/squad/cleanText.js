@@ -26,7 +26,7 @@ const OTHER_VALUES = new RegExp(
 )
 
 const BRACKETED_TEXT = /[([]([^()[\]]*)[)\]]/g
-const PART_SEPARATOR = /(, ?| [-–—/] |: )/
+const PART_SEPARATOR = /(, ?| [-–—/] |: | {2,})/
 const LEADING_PUNCTUATION = /^[^\p{L}\d\ufffd"“]+/u
 const TRAILING_PUNCTUATION = /(?<=[^\s,;:#([/=|\-–—])[\s,;:#([/=|\-–—]+$/
 
@@ -46,7 +46,7 @@ export function normalizeLine(line) {
     .normalize('NFKC')
     .replace(/[،、]/g, ',')
     .replace(/؛/g, ';')
-    .replace(/[*~]|(?<![\p{L}\d])_|_(?![\p{L}\d])/gu, '')
+    .replace(/\*|(?<![\p{L}\d])_|_(?![\p{L}\d])/gu, '')
     .replace(CHAT_MESSAGE_PREFIX, '')
 }
 
@@ -103,11 +103,10 @@ function removePositionCodes(text) {
 
 /** Returns text without bullets, positions and captain marks; '' if no name remains. */
 export function cleanName(text) {
-  const withoutBrackets = text
-    .replace(BRACKETED_TEXT, (match, content) =>
-      !hasContent(content) || isRole(content) ? ' ' : match,
-    )
-    .replace(/\s+/g, ' ')
-  const name = trimPunctuation(removePositionCodes(removeRoleParts(withoutBrackets)))
+  const withoutBrackets = text.replace(BRACKETED_TEXT, (match, content) =>
+    !hasContent(content) || isRole(content) ? ' ' : match,
+  )
+  const withoutRoles = removeRoleParts(withoutBrackets).replace(/\s+/g, ' ')
+  const name = trimPunctuation(removePositionCodes(withoutRoles))
   return hasLetter(name) ? name.replace(/^["“]([^"“”]*)["”]$/, '$1') : ''
 }

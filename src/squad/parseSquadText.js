@@ -5,6 +5,7 @@ import { readHeader } from './readHeader'
 import { readListRows } from './readListRows'
 import { readTableRows } from './readTableRows'
 import { splitRows } from './splitRows'
+import { NAME_LIKE_MONTHS } from './vocabulary'
 
 export const MAX_SQUAD_TEXT_BYTES = 100 * 1024
 
@@ -42,10 +43,18 @@ function readSection({ headerRow, header, rows }) {
   return header ? [{ ...headerRow, players: [], isHeading: true }, ...entries] : entries
 }
 
+/** "9 Jan" is a date when the player after it has a lower number. */
+function isDate({ number, name }, nextPlayer) {
+  return NAME_LIKE_MONTHS.has(name.toLowerCase()) && nextPlayer?.number < number
+}
+
 /** Marks "Schalke 04" as a heading when it opens a list whose numbers all precede the names. */
 function markNumberedTitles(entries) {
   const playerEntries = entries.filter(({ players }) => players.length > 0)
-  const titleCount = playerEntries.findIndex(({ mayBeTitle }) => !mayBeTitle)
+  const titleCount = playerEntries.findIndex(
+    ({ mayBeTitle, players }, index) =>
+      !mayBeTitle && !isDate(players[0], playerEntries[index + 1]?.players[0]),
+  )
   const listEntries = playerEntries.slice(titleCount)
   const hasTitles =
     titleCount > 0 &&

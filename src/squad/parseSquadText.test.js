@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { parseSquadText } from './parseSquadText'
 
@@ -26,6 +26,7 @@ describe('a list', () => {
     ['roles in brackets', '1 Ana Costa (GK)\nSam Reid (c) 7'],
     ['roles after a separator', '1 Ana Costa - Goalkeeper\n7 Sam Reid, captain'],
     ['position codes', 'GK 1 Ana Costa\n7 Sam Reid CM'],
+    ['space-aligned columns', '1   Ana Costa   Goalkeeper\n7   Sam Reid    Forward'],
     ['role labels', 'Keeper: 1 Ana Costa\nSubs: 7 Sam Reid'],
     ['dates of birth', '1 Ana Costa 03/04/2011\n7 Sam Reid (2012)'],
     ['phone numbers', '1 Ana Costa 07700 900123\n7 Sam Reid +447700900456'],
@@ -70,6 +71,7 @@ describe('a table', () => {
     ['two name columns and no header', '1,Ana,Costa\n7,Sam,Reid'],
     ['extra columns', 'Age,Player,Shirt size,Squad No\n14,Ana Costa,10,1\n15,Sam Reid,12,7'],
     ['extra columns and no header', '1,GK,Ana Costa,2011-04-03\n7,MF,Sam Reid,2012-01-09'],
+    ['a yes-or-no column and no header', '1,Ana,Costa,Yes\n7,Sam Reid,No'],
     ['a club column and no header', '1,Ana Costa,Riverside\n7,Sam Reid,Riverside'],
     ['a row index and a shirt column', 'No,Name,Shirt\n1,Ana Costa,1\n2,Sam Reid,7'],
     ['a row index and a number column', '#,Number,Name\n1,1,Ana Costa\n2,7,Sam Reid'],
@@ -119,6 +121,7 @@ describe('a heading', () => {
     'Season 2026/27',
     'Saturday 9 January',
     '9 January',
+    '9 Jan',
     '9. Januar 2027',
     '9 de marzo de 2027',
     '09/01/2027',
@@ -152,6 +155,7 @@ describe('an error', () => {
     ['severalNumbers', '9 Kim Berg (14)'],
     ['severalNumbers', '9,Kim Berg,14'],
     ['severalNumbers', '9.5 Kim Berg'],
+    ['struckThrough', '~9 Kim Berg~'],
     ['unclosedQuote', '9,"Berg, Kim'],
     ['unreadableName', '9 J\ufffdrg Berg'],
     ['nameTooLong', `9 ${'a'.repeat(61)}`],

@@ -1,4 +1,5 @@
 import { cleanName, removeOtherValues } from './cleanText'
+import { BOOLEAN_WORDS } from './vocabulary'
 
 const NUMBER_PREFIX =
   /(?<!\p{L})(?:(?:shirt|jersey) )?(?:#|no|nr|n°|num|number|n[uú]mero|nummer|shirt|jersey|dorsal|رقم|背番号|등번호)[.:]? ?(?=\d)/giu
@@ -45,5 +46,5 @@ export function readCellTokens(cell) {
   const number = readNumberCell(value || (/^\d\d?\.00$/.test(cell) ? cell : ''))
   if (number !== null) return [{ number, isMarked: markNumbers(cell).startsWith('#') }]
   const name = cleanName(value)
-  return name === '' || /\d/.test(name) ? [] : [{ name }]
+  return name === '' || /\d/.test(name) || BOOLEAN_WORDS.has(name.toLowerCase()) ? [] : [{ name }]
 }

@@ -9,6 +9,8 @@ const MAX_LINES_PER_ROW = 10
 const DELIMITERS = ['\t', ';', '|', ',']
 const LINE_BREAK = /\r\n|[\n\r\v\u0085\u2028\u2029]/
 const OPENING_QUOTE = /(^|[\t;|,])"/
+// Chat apps mark a withdrawn player as ~7 Sam~.
+const STRUCK_THROUGH_TEXT = /~[^\s~][^~]*~/
 const CLOSING_QUOTE = /"([\t;|,]|$)/
 
 function hasUnpairedQuote(text) {
@@ -46,6 +48,7 @@ function splitRow(text) {
 function createRow(source, lineNumber) {
   const row = { lineNumber, text: source.trim(), delimiter: null, cells: [] }
   if (source.length > MAX_ROW_LENGTH) return { ...row, errorCode: 'lineTooLong' }
+  if (STRUCK_THROUGH_TEXT.test(source)) return { ...row, errorCode: 'struckThrough' }
   const { delimiter, cells } = splitRow(normalizeLine(source))
   return cells ? { ...row, delimiter, cells } : { ...row, errorCode: 'unclosedQuote' }
 }

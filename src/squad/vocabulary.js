@@ -54,11 +54,19 @@ export const ROLE_WORDS = createKeySet(`
   kiper bek gelandang penyerang cadangan 主将 キャプテン 골키퍼 주장 门将 守门员 后卫 中场 前锋 队长
   替补 حارس حارس-مرمى مدافع وسط مهاجم قائد`)
 
+/** The values of a column such as "Captain" or "Available". */
+export const BOOLEAN_WORDS = createKeySet('yes no true false ja nein nee oui non')
+
+/** Months that are also names: "9 Jan" can be a date or a player. */
+export const NAME_LIKE_MONTHS = createKeySet(
+  'jan mar march apr april may mai jun june jul july aug august',
+)
+
 /** Text made only of these words is a title, as in "Round 3" or "9 January". */
 export const TITLE_WORDS = createKeySet(`
   round week game match day pitch field court group age year season team squad starting first total
   players a side kick off ko meet at am pm date time of number no saturday sunday sat january
-  february march september october november december feb sept oct nov dec runde platz januar februar
+  february september october november december feb sept oct nov dec runde platz januar februar
   oktober dezember enero febrero janvier février 人制`)
 
 /** Text that contains one of these words is a title, as in "1. FC Köln". */
