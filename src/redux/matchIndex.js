@@ -37,11 +37,9 @@ function reconcileSummaries() {
     const summaries = []
     for (const id of matchFiles.getIds()) {
       if (findSummary(summariesByYear, id)?.revision === matchFiles.getRevision(id)) continue
-      try {
-        summaries.push(summarizeMatch(await matchFiles.readMatch(id)))
-      } catch {
-        dispatch(damageDetected(id))
-      }
+      const match = await matchFiles.tryReadMatch(id)
+      if (match) summaries.push(summarizeMatch(match))
+      else dispatch(damageDetected(id))
     }
     const removedIds = selectMatchSummaries(getState())
       .map(({ id }) => id)

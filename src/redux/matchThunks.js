@@ -109,7 +109,7 @@ export function quarantineDamagedMatches() {
     dispatch(
       runMatchTask(async (matchFiles) => {
         for (const id of selectDamagedMatchIds(getState())) {
-          const match = await matchFiles.readMatch(id).catch(() => null)
+          const match = await matchFiles.tryReadMatch(id)
           if (match) {
             await dispatch(commitMatchChanges({ summaries: [summarizeMatch(match)] }))
           } else {

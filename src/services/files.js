@@ -49,8 +49,13 @@ export function createFiles(rootDirectory) {
   return {
     readLines,
     getUri: (path) => getFile(path).uri,
-    readText: async (path) => getFile(path).text(),
     writeText: async (path, text) => getWritableFile(path).write(text),
+
+    async readText(path) {
+      const file = getFile(path)
+      // On iOS, text() rejects for invalid UTF-8, so a damaged file would look like an I/O error.
+      return file.text().catch(async () => new TextDecoder().decode(await file.bytes()))
+    },
 
     async listFiles(path) {
       const directory = new Directory(rootDirectory, path)

@@ -1,6 +1,6 @@
 import { matchSchema } from '../schemas'
 import { decodeWorkout } from '../workout'
-import { isDataError } from './persistence'
+import { isDataError, withReadTimeout } from './persistence'
 import { createVersionedFiles, deleteLeftover } from './versionedFiles'
 
 const RECORD_DIRECTORY = 'matches/records'
@@ -78,7 +78,7 @@ export function createMatchFiles({ files, clock }) {
 
     /** Lists the directories and completes interrupted edits and deletions. */
     async scan() {
-      tombstoneIds = new Set(await files.listFiles(TOMBSTONE_DIRECTORY))
+      tombstoneIds = new Set(await withReadTimeout(files.listFiles(TOMBSTONE_DIRECTORY)))
       workoutIds = new Set()
       revisions = new Map()
       for (const entry of await workouts.scan()) {
@@ -96,6 +96,19 @@ export function createMatchFiles({ files, clock }) {
     async readMatch(id) {
       if (!revisions.has(id)) throw new Error(`No match is stored with id ${id}`)
       return records.read(getEntry(id))
+    },
+
+    /**
+     * Resolves to null for a damaged record, and also after an I/O error, which can be permanent
+     * for one file and must not block the others. Rejects on a timeout.
+     */
+    async tryReadMatch(id) {
+      try {
+        return await records.read(getEntry(id))
+      } catch (error) {
+        if (error.code === 'timeout') throw error
+        return null
+      }
     },
 
     /** `match.revision` must be higher than the stored one. Removes the match's tombstone. */
@@ -122,7 +135,7 @@ export function createMatchFiles({ files, clock }) {
 
     /** Keeps the bytes and leaves no tombstone, so that a resend can restore the match. */
     async quarantineMatch(id) {
-      await quarantineRecord(getEntry(id))
+      if (revisions.has(id)) await quarantineRecord(getEntry(id))
       revisions.delete(id)
     },
 

@@ -1,11 +1,12 @@
-import { parseVersioned, serializeVersioned } from './persistence'
+import { parseVersioned, serializeVersioned, withReadTimeout } from './persistence'
 
 const FILE_NAME_PATTERN = /^([^.]+)\.(\d+)\.json$/
 const TEMPORARY_SUFFIX = '.tmp'
 
 /**
  * A directory of JSON files named `<id>.<revision>.json`. A file appears under that name only when
- * it is complete. An entry is `{ id, revision }`; `revision` defaults to 0.
+ * it is complete. An entry is `{ id, revision }`; `revision` defaults to 0. A slow read rejects with
+ * code 'timeout'.
  *
  * @param {object} files The `files` service.
  * @param {string} directory
@@ -22,7 +23,7 @@ export function createVersionedFiles(files, directory, format = {}) {
     /** Resolves to the entries. Deletes what interrupted writes left, so no write may be running. */
     async scan() {
       const entries = []
-      for (const name of await files.listFiles(directory)) {
+      for (const name of await withReadTimeout(files.listFiles(directory))) {
         const parts = FILE_NAME_PATTERN.exec(name)
         if (parts) entries.push({ id: parts[1], revision: Number(parts[2]) })
         else if (name.endsWith(TEMPORARY_SUFFIX))
@@ -33,7 +34,7 @@ export function createVersionedFiles(files, directory, format = {}) {
 
     /** Resolves to the data. Rejects with code 'damaged' or 'newer' when the content is unusable. */
     async read(entry) {
-      return parseVersioned(await files.readText(getPath(entry)), format)
+      return parseVersioned(await withReadTimeout(files.readText(getPath(entry))), format)
     },
 
     /** A move onto an existing file is not atomic, so changed data needs a new revision. */
