@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native'
+
+import { MIN_TOUCH_SIZE } from '../../../src/theme/tokens'
+import { Label } from './Label'
+import { COLORS, TONES } from './theme'
+import { Touchable } from './Touchable'
+
+/** A brief message across the middle of the screen, between the large clock and the score. */
+export function Notice({ text, tone = 'bright', action }) {
+  const { background, foreground } = TONES[tone]
+  return (
+    <View style={styles.layer}>
+      <View style={[styles.pill, { backgroundColor: background }]}>
+        <View style={styles.message}>
+          <Label
+            testID="watch-notice"
+            role="alert"
+            aria-live="polite"
+            color={foreground}
+            size={action ? 12 : 14}
+            lineCount={3}
+          >
+            {text}
+          </Label>
+        </View>
+        {action && (
+          <Touchable
+            testID="watch-notice-action"
+            label={action.label}
+            style={styles.action}
+            onPress={action.onPress}
+          >
+            <Label isFigure size={14} color={COLORS.running}>
+              {action.label}
+            </Label>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 8,
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    maxWidth: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderColor: COLORS.background,
+    borderRadius: 28,
+    pointerEvents: 'box-none',
+  },
+  message: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 4, pointerEvents: 'none' },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    margin: 2,
+    paddingHorizontal: 6,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: COLORS.background,
+  },
+})

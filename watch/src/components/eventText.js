@@ -1,0 +1,42 @@
+import { getScoringSide } from '../../../src/match'
+
+const SEPARATOR = ' · '
+
+/** Joins independent facts, such as a team and a minute, and omits the empty ones. */
+export function joinFacts(...facts) {
+  return facts.filter(Boolean).join(SEPARATOR)
+}
+
+/** Returns "#7 Silva", "#7" or an empty string. */
+export function formatPlayer(playerNumber, playerName) {
+  if (!playerNumber) return ''
+  return playerName ? `#${playerNumber} ${playerName}` : `#${playerNumber}`
+}
+
+export function formatEventType(event, t) {
+  return event.isOwnGoal ? t('entry.ownGoal') : t(`events.types.${event.type}`)
+}
+
+/** Returns the side that an event is listed under: a goal goes under the team that it counts for. */
+export function getListedSide(event) {
+  return event.type === 'goal' ? getScoringSide(event) : event.side
+}
+
+/** Returns a description that fits into a notice: "Caution · RIV · #7". */
+export function formatEventSummary(event, teams, t) {
+  return joinFacts(
+    formatEventType(event, t),
+    teams[getListedSide(event)].code,
+    formatPlayer(event.playerNumber),
+  )
+}
+
+/** Returns the person or the two players of an event, or an empty string. */
+export function formatEventPlayers(event, t) {
+  if (event.recipientType === 'official') return t('entry.official')
+  const player = formatPlayer(event.playerNumber, event.playerName)
+  if (event.type !== 'sub') return player
+  const playerIn = formatPlayer(event.playerInNumber, event.playerInName)
+  if (!player && !playerIn) return ''
+  return t('events.substitution', { playerOff: player || '?', playerOn: playerIn || '?' })
+}

@@ -1,0 +1,5 @@
+import { useServices } from '../../../src/components/ServicesContext'
+
+export function useIsScreenRound() {
+  return useServices().system.isScreenRound
+}

@@ -1,0 +1,2 @@
+export * from './AmbientScreen'
+export * from './useIsAmbient'

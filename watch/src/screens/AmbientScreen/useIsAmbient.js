@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react'
+
+import { useServices } from '../../../../src/components/ServicesContext'
+
+export function useIsAmbient() {
+  const { ambient } = useServices()
+  return useSyncExternalStore(ambient.onChange, ambient.isAmbient)
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { useServices } from '../../../../src/components/ServicesContext'
+import { useI18n } from '../../../../src/i18n'
+import { formatClock, getClocks, isPeriodInProgress } from '../../../../src/match'
+import { joinFacts, ListHeader, useNowMs, useRouter } from '../../components'
+import { selectMatch } from '../../redux'
+
+/** The elapsed time, while a period is in progress, and the time of day. */
+export function ControlsHeader() {
+  const { format } = useI18n()
+  const { clock } = useServices()
+  const router = useRouter()
+  const match = useSelector(selectMatch)
+  const nowMs = useNowMs()
+  const matchClock =
+    isPeriodInProgress(match) && formatClock(getClocks(match, nowMs).elapsedClockSec)
+  return (
+    <View style={styles.header}>
+      <ListHeader
+        title={joinFacts(matchClock, format.date(clock.getWallMs(), 'time'))}
+        onBack={router.close}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: -6 },
+})

@@ -1,0 +1,5 @@
+export * from './AddedTimeScreen'
+export * from './CardTeamScreen'
+export * from './ControlsScreen'
+export * from './CorrectionScreens'
+export * from './EndingScreen'

@@ -1,0 +1,5 @@
+export * from './CoinTossScreen'
+export * from './FormatScreen'
+export * from './KitScreen'
+export * from './PreMatchScreen'
+export * from './usePermissionRequest'

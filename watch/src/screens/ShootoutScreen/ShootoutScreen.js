@@ -1,0 +1,209 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { Kit } from '../../../../src/components/Kit'
+import { useI18n } from '../../../../src/i18n'
+import { getNextKickSide, getShootoutStatus } from '../../../../src/match'
+import {
+  BottomHoldButton,
+  COLORS,
+  formatPlayer,
+  Icon,
+  IconButton,
+  joinFacts,
+  Label,
+  PlayerPicker,
+  SideChoice,
+  Tile,
+  TileRow,
+  Touchable,
+  useBackGuard,
+  useFeedback,
+  useRouter,
+  useTeams,
+} from '../../components'
+import {
+  cancelShootout,
+  finishMatch,
+  recordKick,
+  selectMatch,
+  setFirstKickSide,
+  undoKick,
+} from '../../redux'
+import { KickMarks } from './KickMarks'
+
+function Winner({ team, status }) {
+  const { t, format } = useI18n()
+  const dispatch = useDispatch()
+  return (
+    <>
+      <View style={styles.winner}>
+        <Kit colors={team.colors} size={24} />
+        <Label
+          testID="watch-shootout-winner"
+          aria-live="polite"
+          isFigure
+          size={17}
+          color={COLORS.running}
+        >
+          {t('shootout.winner', { team: team.shortName })}
+        </Label>
+        <Label size={12} color={COLORS.secondaryText}>
+          {t('shootout.result', { score: format.score(status.homeScore, status.awayScore) })}
+        </Label>
+      </View>
+      <BottomHoldButton
+        testID="watch-finish"
+        label={t('shootout.holdToEnd')}
+        onHold={() => dispatch(finishMatch())}
+      />
+    </>
+  )
+}
+
+function KickBoard() {
+  const { t } = useI18n()
+  const dispatch = useDispatch()
+  const router = useRouter()
+  const teams = useTeams()
+  const { showNotice } = useFeedback()
+  const match = useSelector(selectMatch)
+  const [kickerNumber, setKickerNumber] = useState(null)
+  const [isPickingKicker, setIsPickingKicker] = useState(false)
+  const status = getShootoutStatus(match.kicks)
+  const nextTeam = teams[getNextKickSide(match)]
+  useBackGuard()
+
+  function pickKicker(number) {
+    setKickerNumber(number)
+    setIsPickingKicker(false)
+  }
+
+  function saveKick(scored) {
+    dispatch(recordKick({ scored, playerNumber: kickerNumber }))
+    setKickerNumber(null)
+  }
+
+  function undoLastKick() {
+    dispatch(undoKick())
+    setKickerNumber(null)
+    showNotice({ text: t('shootout.kickRemoved') })
+  }
+
+  if (isPickingKicker) {
+    return (
+      <PlayerPicker
+        side={nextTeam.side}
+        title={t('shootout.kicker')}
+        leading={<Kit colors={nextTeam.colors} size={16} />}
+        onPick={pickKicker}
+        onBack={() => setIsPickingKicker(false)}
+      />
+    )
+  }
+
+  return (
+    <View testID="watch-shootout-screen" style={styles.screen}>
+      <Label
+        testID="watch-shootout-status"
+        role="heading"
+        aria-live="polite"
+        color={status.isSuddenDeath ? COLORS.addedTime : COLORS.secondaryText}
+        style={styles.title}
+      >
+        {status.isSuddenDeath ? t('shootout.suddenDeath') : t('shootout.title')}
+      </Label>
+      <KickMarks kicks={match.kicks} nextSide={nextTeam?.side} status={status} />
+      <IconButton
+        testID="watch-undo-kick"
+        icon="undo"
+        label={t('shootout.undoKick')}
+        isDisabled={match.kicks.length === 0}
+        style={[styles.sideButton, styles.startButton]}
+        onPress={undoLastKick}
+      />
+      <IconButton
+        testID="watch-open-controls"
+        icon="dots-horizontal"
+        label={t('controls.title')}
+        style={[styles.sideButton, styles.endButton]}
+        onPress={() => router.open('controls')}
+      />
+      {status.winner ? (
+        <Winner team={teams[status.winner]} status={status} />
+      ) : (
+        <>
+          <Label testID="watch-next-kick" aria-live="polite" style={styles.nextKick}>
+            {t('shootout.toKick', { team: nextTeam.shortName })}
+          </Label>
+          <TileRow>
+            <Tile
+              testID="watch-kick-scored"
+              tone="primary"
+              icon="check"
+              label={t('shootout.scored')}
+              onPress={() => saveKick(true)}
+            />
+            <Tile
+              testID="watch-kick-missed"
+              icon="close"
+              label={t('shootout.missed')}
+              onPress={() => saveKick(false)}
+            />
+          </TileRow>
+          <Touchable
+            testID="watch-open-kicker"
+            label={joinFacts(t('shootout.kicker'), kickerNumber)}
+            style={styles.kicker}
+            onPress={() => setIsPickingKicker(true)}
+          >
+            <Icon name="tshirt-crew-outline" size={14} color={COLORS.secondaryText} />
+            <Label size={12} color={kickerNumber ? COLORS.text : COLORS.secondaryText}>
+              {formatPlayer(kickerNumber) || t('shootout.kicker')}
+            </Label>
+          </Touchable>
+        </>
+      )}
+    </View>
+  )
+}
+
+export function ShootoutScreen() {
+  const { t } = useI18n()
+  const dispatch = useDispatch()
+  const { firstKickSide } = useSelector(selectMatch)
+  if (firstKickSide) return <KickBoard />
+  return (
+    <SideChoice
+      testID="watch-first-kick-screen"
+      question={t('shootout.whoKicksFirst')}
+      onChoose={(side) => dispatch(setFirstKickSide(side))}
+      onCancel={() => dispatch(cancelShootout())}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center' },
+  title: { maxWidth: 108, marginTop: 16, marginBottom: 1 },
+  sideButton: { position: 'absolute', top: 84, marginHorizontal: -4 },
+  startButton: { alignSelf: 'flex-start' },
+  endButton: { alignSelf: 'flex-end' },
+  nextKick: { maxWidth: 160, marginVertical: 2 },
+  kicker: {
+    height: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 12,
+    paddingBottom: 14,
+  },
+  winner: {
+    width: 128,
+    height: 63,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+})

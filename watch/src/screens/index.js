@@ -1,0 +1,2 @@
+export * from './CurrentScreen'
+export * from './StorageErrorScreen'
