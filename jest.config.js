@@ -23,6 +23,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
     testMatch: ['**/*.test.js'],
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    // The preset transforms only .js files, and d3-contour is .mjs.
+    transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   }
 }

@@ -30,6 +30,8 @@ const showVariants = {
   async *phone(preview, scene, language) {
     for (const [index, { name, width, height, colorScheme }] of PHONE_VARIANTS.entries()) {
       await preview.page.emulateMedia({ colorScheme })
+      // A render before the next frame would make useColorScheme miss the change.
+      await preview.page.evaluate(() => new Promise(requestAnimationFrame))
       await preview.page.evaluate(
         (phoneSize) => globalThis.previewController.update({ phoneSize }),
         { width, height },

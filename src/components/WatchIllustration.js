@@ -3,6 +3,7 @@ import Svg, { Circle, ClipPath, Defs, G, Rect, Text } from 'react-native-svg'
 
 import { FONT_FAMILIES, KIT_COLORS, WATCH_COLORS } from '../theme'
 
+const CASE_COLOR = '#46504B'
 const RING_RADIUS = 90
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS
 
@@ -20,13 +21,13 @@ export function WatchIllustration({ size }) {
           <Circle cx={108} cy={108} r={83} />
         </ClipPath>
       </Defs>
-      <Rect x={205} y={96} width={11} height={24} rx={4} fill={WATCH_COLORS.kitOutline} />
+      <Rect x={203} y={96} width={12} height={24} rx={4} fill={WATCH_COLORS.kitOutline} />
       <Circle
         cx={108}
         cy={108}
         r={99}
         fill={WATCH_COLORS.background}
-        stroke={WATCH_COLORS.surface}
+        stroke={CASE_COLOR}
         strokeWidth={6}
       />
       <Circle

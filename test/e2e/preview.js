@@ -4,15 +4,21 @@ import { translations as watchTranslations } from '../../watch/src/translations'
 
 const WALL_TIME = '2027-01-09T17:00:00.000Z'
 const LONG_PRESS_MS = 1000
+// Paper's dialogs and text fields ask for the native animation driver, which a browser lacks.
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported'
 
 /**
  * Loads the development entry in `page` and returns functions that drive it.
- * `consoleProblems` collects every console error and warning and every uncaught error.
+ * `consoleMessages` collects every console error and warning. `consoleProblems` adds uncaught
+ * errors and omits NATIVE_DRIVER_WARNING.
  */
 export async function openPreview(page, language = 'en') {
+  const consoleMessages = []
   const consoleProblems = []
   page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type())) consoleProblems.push(message.text())
+    if (!['error', 'warning'].includes(message.type())) return
+    consoleMessages.push(message.text())
+    if (!message.text().startsWith(NATIVE_DRIVER_WARNING)) consoleProblems.push(message.text())
   })
   page.on('pageerror', (error) => consoleProblems.push(error.stack))
   // Answering Metro's sockets here keeps Fast Refresh from reloading the page during a test.
@@ -35,6 +41,7 @@ export async function openPreview(page, language = 'en') {
     page,
     phone,
     watch,
+    consoleMessages,
     consoleProblems,
     evaluateEnvironment,
     t: createLocalization({ translations: phoneTranslations, language }).t,

@@ -5,13 +5,13 @@ import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch } from 'react-redux'
 
-import { BottomBar, Button, WatchIllustration } from '../../components'
+import { BottomBar, Button, useLayoutSize, WatchIllustration } from '../../components'
 import { useI18n } from '../../i18n'
 import { updateSettings } from '../../redux'
 import { useThemedStyles } from '../../theme'
 import { PresetsIllustration, PrivacyIllustration, ReportIllustration } from './illustrations'
 
-const ILLUSTRATION_SIZE = 232
+const ILLUSTRATION_HEIGHT_FRACTION = 0.36
 const SLIDES = [
   { key: 'watch', Illustration: WatchIllustration },
   { key: 'presets', Illustration: PresetsIllustration },
@@ -28,6 +28,7 @@ export function OnboardingScreen() {
   const { t, isRightToLeft } = useI18n()
   const styles = useThemedStyles(createStyles)
   const insets = useSafeAreaInsets()
+  const [{ height }, onLayout] = useLayoutSize()
   const dispatch = useDispatch()
   const [slideIndex, setSlideIndex] = useState(0)
   const { key, Illustration } = SLIDES[slideIndex]
@@ -41,12 +42,12 @@ export function OnboardingScreen() {
   )
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View onLayout={onLayout} style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.slide}>
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
           <View collapsable={false} style={styles.slide}>
             <View style={styles.hero}>
-              <Illustration size={ILLUSTRATION_SIZE} />
+              <Illustration size={height * ILLUSTRATION_HEIGHT_FRACTION} />
             </View>
             <View aria-live="polite" style={styles.texts}>
               <View

@@ -11,6 +11,7 @@ import {
   InlineNotice,
   LoadingState,
   showToast,
+  useLayoutSize,
   WatchIllustration,
 } from '../../components'
 import { useI18n } from '../../i18n'
@@ -25,6 +26,8 @@ const BENEFIT_ICONS = {
   workout: 'heart-pulse',
   history: 'history',
 }
+// The illustration shrinks on a short screen, to keep the purchase button in view.
+const SHORT_SCREEN_HEIGHT = 760
 const ERROR_NOTICES = ['offline', 'refused']
 
 /** Once the user is subscribed, opens the route's `nextRoute` or else goes back. */
@@ -33,6 +36,7 @@ export function PaywallScreen({ navigation, route }) {
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
   const insets = useSafeAreaInsets()
+  const [{ height }, onLayout] = useLayoutSize()
   const isFocused = useIsFocused()
   const isSubscribed = useSelector(selectIsSubscribed)
   const { plans, request, notice, reloadPlans, purchase, restore } = useBillingRequests()
@@ -53,10 +57,10 @@ export function PaywallScreen({ navigation, route }) {
   )
 
   return (
-    <View testID="paywall" style={[styles.screen, { paddingTop: insets.top }]}>
+    <View testID="paywall" onLayout={onLayout} style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.hero}>
-          <WatchIllustration size={172} />
+          <WatchIllustration size={height > 0 && height < SHORT_SCREEN_HEIGHT ? 104 : 216} />
           <Text
             role="heading"
             variant="displaySmall"
@@ -126,7 +130,7 @@ const createStyles = (colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.hero },
     content: { flexGrow: 1 },
-    hero: { alignItems: 'center', gap: 8, padding: SCREEN_PADDING, paddingTop: 24 },
+    hero: { alignItems: 'center', gap: 8, padding: SCREEN_PADDING, paddingTop: 12 },
     closeAction: { position: 'absolute', top: 4, start: 4 },
     title: { color: colors.onHero, textAlign: 'center' },
     body: { flexGrow: 1, gap: 10, padding: SCREEN_PADDING, backgroundColor: colors.background },

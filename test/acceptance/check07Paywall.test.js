@@ -1,0 +1,56 @@
+import { act, fireEvent } from '@testing-library/react-native'
+
+import { advanceTime, renderApps } from '../renderApps'
+import { queryWatchElement, startQuickMatch, tapWatch } from '../watchActions'
+
+const PROMPT_TITLE = 'Record goals and cards?'
+
+async function startFreeMatch() {
+  const apps = await renderApps({ subscription: 'free' })
+  await startQuickMatch()
+  return apps
+}
+
+async function tapTeamPane() {
+  await tapWatch('team-home')
+  await advanceTime(0)
+}
+
+async function pressPhoneLabel(phone, label) {
+  fireEvent.press(phone.getByLabelText(label))
+  await advanceTime(500)
+}
+
+describe('check 7: paywall', () => {
+  test('a free user’s tap on a team pane opens no event screen', async () => {
+    await startFreeMatch()
+    await tapTeamPane()
+    expect(queryWatchElement('event-type-screen')).toBeNull()
+  })
+
+  test('the phone shows a prompt that opens the paywall', async () => {
+    const { phone } = await startFreeMatch()
+    await tapTeamPane()
+    await pressPhoneLabel(phone, 'See plans')
+    expect(phone.getByText('Leave the notebook at home')).toBeOnTheScreen()
+  })
+
+  test('an unreachable phone shows the prompt when it reconnects', async () => {
+    const { phone, environment } = await startFreeMatch()
+    act(() => environment.connection.setConnected(false))
+    await tapTeamPane()
+    expect(phone.queryByText(PROMPT_TITLE)).toBeNull()
+    act(() => environment.connection.setConnected(true))
+    await advanceTime(0)
+    expect(phone.getByText(PROMPT_TITLE)).toBeOnTheScreen()
+  })
+
+  test('a purchase unlocks the running match on the watch', async () => {
+    const { phone } = await startFreeMatch()
+    await tapTeamPane()
+    await pressPhoneLabel(phone, 'See plans')
+    await pressPhoneLabel(phone, 'Start free trial')
+    await tapTeamPane()
+    expect(queryWatchElement('event-type-screen')).toBeOnTheScreen()
+  })
+})
