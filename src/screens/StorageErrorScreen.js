@@ -54,25 +54,36 @@ export function StorageErrorScreen({ onRetry }) {
           icon={CAUSE_ICONS[cause]}
           title={t(`storage.error.${cause}.title`)}
           message={t(`storage.error.${cause}.message`)}
-          action={{ label: t('common.actions.retry'), onPress: () => onRetry() }}
-        />
-        {sliceNames.length > 0 && (
-          <>
-            <Section>
-              {sliceNames.map((name) => (
-                <ListRow key={name} icon={SLICE_ICONS[name]} label={t(`storage.slices.${name}`)} />
-              ))}
-            </Section>
+        >
+          <View style={styles.details}>
+            {sliceNames.length > 0 && (
+              <Section style={styles.slices}>
+                {sliceNames.map((name) => (
+                  <ListRow
+                    key={name}
+                    icon={SLICE_ICONS[name]}
+                    label={t(`storage.slices.${name}`)}
+                  />
+                ))}
+              </Section>
+            )}
             {hasContinueFailed && (
               <InlineNotice tone="error" message={t('storage.error.continueFailed')} />
             )}
+            {sliceNames.length > 0 && (
+              <Button
+                mode={cause === 'damaged' ? 'filled' : 'tonal'}
+                label={t('storage.error.continue')}
+                onPress={() => setIsConfirming(true)}
+              />
+            )}
             <Button
-              mode="tonal"
-              label={t('storage.error.continue')}
-              onPress={() => setIsConfirming(true)}
+              mode={cause === 'unreadable' ? 'filled' : 'text'}
+              label={t('common.actions.retry')}
+              onPress={() => onRetry()}
             />
-          </>
-        )}
+          </View>
+        </EmptyState>
       </ScrollContent>
       <ConfirmationDialog
         visible={isConfirming}
@@ -87,4 +98,8 @@ export function StorageErrorScreen({ onRetry }) {
 }
 
 const createStyles = (colors) =>
-  StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } })
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    details: { alignSelf: 'stretch', gap: 12, marginTop: 12 },
+    slices: { backgroundColor: colors.surfaceVariant },
+  })

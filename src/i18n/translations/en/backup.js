@@ -1,7 +1,7 @@
 export default {
   title: 'Backup',
   export: 'Export a backup',
-  exportDescription: 'Matches, workouts, presets and settings in one file',
+  exportDescription: 'Matches, workouts, presets and settings',
   import: 'Import a backup',
   importDescription: 'Adds to what is on this phone. Files up to %{size} GB.',
   shareTitle: 'Save your Refdial backup',

@@ -8,7 +8,7 @@ export default {
     damaged: {
       title: 'Some saved data is damaged',
       message:
-        'Your matches are safe. You can carry on without the items below, then import a backup in Settings to bring back presets and settings.',
+        'Your matches are safe. You can carry on without the items below, then import a backup in Settings.',
     },
     newer: {
       title: 'Update Refdial',
