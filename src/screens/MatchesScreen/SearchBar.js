@@ -1,15 +1,32 @@
-import { StyleSheet, TextInput } from 'react-native'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
+import { BackHandler, Platform, StyleSheet, TextInput } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { AppBar, AppBarAction } from '../../components'
 import { useI18n } from '../../i18n'
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
 
+function useAndroidBack(onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack()
+        return true
+      })
+      return () => subscription.remove()
+    }, [onBack]),
+  )
+}
+
 /** The app bar while searching. */
 export function SearchBar({ query, onChange, onClose }) {
   const { t, isRightToLeft } = useI18n()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
+  useAndroidBack(onClose)
+
   const input = (
     <TextInput
       autoFocus
