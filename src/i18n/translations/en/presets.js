@@ -3,7 +3,7 @@ export default {
     newPreset: 'New preset',
     emptyTitle: 'No presets yet',
     emptyMessage:
-      'Set up the timings, kits and squads before matchday. They will be waiting on your watch at kick-off.',
+      'Set up the timings, kits and squads before matchday. Saving sends them to your watch.',
     teams: '%{home} v %{away}',
     timing: '%{periods} × %{minutes} min',
     playerCount: { one: '%{count} player', other: '%{count} players' },
@@ -36,7 +36,7 @@ export default {
     quarterLength: 'Each quarter',
     halfTime: 'Half-time',
     quarterBreak: 'Between quarters',
-    extraTimeBreak: 'Break before it',
+    extraTimeBreak: 'Break before extra time',
     players: 'Players',
     teamSize: 'Players a side',
     minPlayers: 'Minimum to play',

@@ -61,6 +61,7 @@ export default {
       notText:
         'This is not a plain text file. Save the spreadsheet as CSV UTF-8, or paste its rows.',
       lineTooLong: 'The line is too long. Put each player on a line of their own.',
+      struckThrough: 'The line is struck through. Remove the ~ marks if the player is playing.',
       unclosedQuote: 'A quotation mark is not closed.',
       missingNumber: 'No shirt number. Add one, or end the line with a colon if it is a heading.',
       invalidNumber: 'The shirt number must be a whole number from 1 to 99.',

@@ -56,9 +56,9 @@ export function StepperField({ name, label, description, unit, isHidden, onChang
               maxLength={2}
               selectTextOnFocus
               maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-              hitSlop={{ left: 8, right: 8 }}
+              hitSlop={{ left: 12, right: 12 }}
               value={String(value ?? '')}
-              style={[styles.input, error && styles.errorText]}
+              style={[styles.input, value < 10 && styles.narrowInput, error && styles.errorText]}
               onChangeText={(text) => setValue(parseIntegerInput(text))}
               onBlur={onBlur}
             />
@@ -100,7 +100,7 @@ const createStyles = (colors) =>
     description: { color: colors.onSurfaceVariant },
     controls: { flexDirection: 'row', alignItems: 'center' },
     button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0 },
-    value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', minWidth: 60 },
+    value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', minWidth: 64 },
     input: {
       ...FIGURE_FONT,
       width: 30,
@@ -110,6 +110,7 @@ const createStyles = (colors) =>
       textAlign: 'center',
       color: colors.onSurface,
     },
+    narrowInput: { width: 20 },
     errorText: { color: colors.error },
     error: { alignSelf: 'flex-start', paddingBottom: 4 },
   })

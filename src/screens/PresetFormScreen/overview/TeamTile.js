@@ -52,7 +52,7 @@ export function TeamTile({ side, onPress }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     tile: { flex: 1, borderRadius: CARD_RADIUS, backgroundColor: colors.surface },
-    content: { alignItems: 'center', gap: 2, padding: 12 },
+    content: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 12 },
     name: { maxWidth: '100%', textAlign: 'center' },
     link: { flexDirection: 'row', alignItems: 'center' },
     linkText: { flexShrink: 1, textAlign: 'center', color: colors.primary },

@@ -54,7 +54,7 @@ export function SheetInput({ text, onChangeText, onPreview }) {
         multiline
         autoCorrect={false}
         value={text}
-        style={styles.input}
+        contentStyle={styles.input}
         onChangeText={changeText}
       />
       {errorMessage && <InlineNotice tone="error" message={errorMessage} />}
@@ -73,4 +73,4 @@ export function SheetInput({ text, onChangeText, onPreview }) {
   )
 }
 
-const styles = StyleSheet.create({ input: { height: 220 } })
+const styles = StyleSheet.create({ input: { height: 200 } })

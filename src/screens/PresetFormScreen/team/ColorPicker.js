@@ -35,7 +35,7 @@ function Swatch({ color, label, isSelected, onPress }) {
 export function ColorPicker({ label, value, isOptional, onChange, testID }) {
   const { t } = useI18n()
   const styles = useThemedStyles(createStyles)
-  const options = [...(isOptional ? [null] : []), ...Object.values(KIT_COLORS)]
+  const options = [...Object.values(KIT_COLORS), ...(isOptional ? [null] : [])]
   const formatOption = (color) =>
     color ? formatColorName(color, t) : t('presets.kit.noSecondColor')
 

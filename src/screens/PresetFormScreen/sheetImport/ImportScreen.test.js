@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native'
+
+import {
+  buildPresetWithSquad,
+  enterText,
+  getSquadLabels,
+  openHomeTeam,
+  pressLabel,
+} from '../../../../test/presetActions'
+
+let documentPicker
+
+beforeEach(async () => {
+  const { environment } = await openHomeTeam(buildPresetWithSquad([[1, 'Ana Costa']]))
+  documentPicker = environment.phone.documentPicker
+  await pressLabel('Import')
+})
+
+async function previewText(text) {
+  await enterText('Team sheet', text)
+  await pressLabel('Preview')
+}
+
+test('adds the players to the squad', async () => {
+  await previewText('7 Sam Reid')
+  await pressLabel('Import 1 player')
+  expect(getSquadLabels()).toEqual(['Number 1, Ana Costa', 'Number 7, Sam Reid'])
+})
+
+test('replaces the squad on request', async () => {
+  await previewText('7 Sam Reid')
+  await pressLabel('Replace squad')
+  await pressLabel('Import 1 player')
+  expect(getSquadLabels()).toEqual(['Number 7, Sam Reid'])
+})
+
+test('names the player whose number is taken over', async () => {
+  await previewText('1 Kim Berg')
+  expect(screen.getByText('Replaces Ana Costa')).toBeOnTheScreen()
+})
+
+test('shows the cause of an error', async () => {
+  await previewText('7 Sam Reid\n7 Kim Berg')
+  expect(screen.getByText('An earlier player already has number 7.')).toBeOnTheScreen()
+})
+
+test('shows a skipped line', async () => {
+  await previewText('Riverside U15\n7 Sam Reid')
+  expect(screen.getByText('Riverside U15')).toBeOnTheScreen()
+})
+
+test('returns from the preview to the text', async () => {
+  await previewText('7 Sam Reid')
+  await pressLabel('Back')
+  expect(screen.getByLabelText('Team sheet')).toHaveDisplayValue('7 Sam Reid')
+})
+
+test('asks before discarding pasted text', async () => {
+  await enterText('Team sheet', '7 Sam Reid')
+  await pressLabel('Back')
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
+})
+
+test('previews a CSV file', async () => {
+  documentPicker.setNextFile('team.csv', 'Name,Shirt\r\nSam Reid,7\r\n')
+  await pressLabel('Choose a CSV file')
+  expect(screen.getByText('Sam Reid')).toBeOnTheScreen()
+})
+
+test.each([
+  ['its reported size', '7 Sam Reid', 102401],
+  ['its content when no size is reported', '7 Sam Reid\n'.repeat(10000), null],
+])('refuses a file over 100 KB by %s', async (_, text, size) => {
+  documentPicker.setNextFile('team.csv', text, size)
+  await pressLabel('Choose a CSV file')
+  expect(screen.getByText(/larger than 100 KB/)).toBeOnTheScreen()
+})

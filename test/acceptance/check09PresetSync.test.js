@@ -1,0 +1,63 @@
+import { screen, within } from '@testing-library/react-native'
+
+import { buildPreset } from '../matchBuilders'
+import { enterText, openPresetList, pressElement, pressLabel } from '../presetActions'
+import { advanceTime } from '../renderApps'
+
+const devices = ['phone', 'watch']
+
+async function addSecondColor(teamLabel, colorName) {
+  await pressLabel(teamLabel)
+  await pressLabel(/^Kit/)
+  await pressElement(within(screen.getByTestId('second-color')).getByLabelText(colorName))
+  await pressLabel('Done')
+  await pressLabel('Done')
+}
+
+async function createPresetWithTwoColorKits() {
+  await pressLabel('New preset')
+  await enterText('Preset name', 'County Cup')
+  await addSecondColor(/^Home team/, 'White')
+  await addSecondColor(/^Away team/, 'Yellow')
+  await pressLabel('Save')
+}
+
+test('a saved preset with two-colour kits appears on the watch start list', async () => {
+  const { watch } = await openPresetList({ devices, subscription: 'free' })
+  await createPresetWithTwoColorKits()
+  expect(watch.getByText('County Cup')).toBeOnTheScreen()
+})
+
+test('the watch draws both colours of both kits', async () => {
+  const { watch } = await openPresetList({ devices })
+  await createPresetWithTwoColorKits()
+  const kits = watch.getByTestId(/^watch-preset-/).findAll(({ props }) => props.colors)
+  expect(kits.map(({ props }) => props.colors)).toEqual([
+    ['#C8202F', '#FFFFFF'],
+    ['#1D4ED8', '#FFD60A'],
+  ])
+})
+
+test('a preset saved while the watch is out of reach arrives on reconnection', async () => {
+  const { environment, watch } = await openPresetList({ devices })
+  environment.connection.setConnected(false)
+  await pressLabel('New preset')
+  await enterText('Preset name', 'County Cup')
+  await pressLabel('Save')
+  environment.connection.setConnected(true)
+  await advanceTime(0)
+  expect(watch.getByText('County Cup')).toBeOnTheScreen()
+})
+
+test('a deleted preset leaves the watch start list', async () => {
+  const { watch } = await openPresetList({ devices, presets: [buildPreset()] })
+  await pressLabel('More options for County Cup')
+  await pressLabel('Delete')
+  await pressLabel('Delete')
+  expect(watch.queryByText('County Cup')).toBeNull()
+})
+
+test('the phone shows that the watch has the preset', async () => {
+  const { phone } = await openPresetList({ devices, presets: [buildPreset()] })
+  expect(phone.getByText('On your watch')).toBeOnTheScreen()
+})
