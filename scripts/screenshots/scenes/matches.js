@@ -132,6 +132,16 @@ function setFileFaults(faults) {
     )
 }
 
+async function finishQuickMatchOnWatch({ watch, longPress }) {
+  await watch.getByTestId('watch-quick-match').click()
+  await longPress(watch.getByTestId('watch-kickoff'))
+  for (const isLastPeriod of [false, true]) {
+    await watch.getByTestId('watch-open-controls').click()
+    await longPress(watch.getByTestId('watch-end-period'))
+    await longPress(watch.getByTestId(isLastPeriod ? 'watch-finish' : 'watch-start-period'))
+  }
+}
+
 function createScene(name, setup, ...steps) {
   return {
     name: `matches-${name}`,
@@ -148,6 +158,9 @@ const openMatchForm = tapTestId('edit-match')
 
 export const scenes = [
   createScene('list', MATCHES),
+  createScene('list-arrived', MATCHES, finishQuickMatchOnWatch, (preview) =>
+    getElement(preview, 'arrived-match').waitFor(),
+  ),
   createScene('list-longest', { matches: [LONGEST_MATCH] }),
   createScene('list-free', FREE_MATCHES),
   createScene('list-empty', {}),

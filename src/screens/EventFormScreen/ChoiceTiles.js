@@ -22,7 +22,7 @@ export function ChoiceTiles({ label, options, value, tileStyle, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View style={styles.content}>
-              {option.icon}
+              <View>{option.icon}</View>
               <Text variant="labelLarge" numberOfLines={2} style={styles.label}>
                 {option.label}
               </Text>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
-import { PixelRatio, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { BottomBar, Button } from '../../components'
+import { useIsNarrow } from '../../components/useIsNarrow'
 import { useI18n } from '../../i18n'
 
 // Below this width, at the default font scale, the three buttons fit one row only without icons.
@@ -11,10 +11,10 @@ const MIN_WIDTH_WITH_ICONS = 375
 export function ExportBar({ matchId }) {
   const { t } = useI18n()
   const navigation = useNavigation()
-  const [width, setWidth] = useState(Infinity)
-  const showsIcons = width >= MIN_WIDTH_WITH_ICONS * PixelRatio.getFontScale()
+  const [isNarrow, onLayout] = useIsNarrow(MIN_WIDTH_WITH_ICONS)
+  const showsIcons = !isNarrow
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={onLayout}>
       <BottomBar>
         <Button
           icon={showsIcons && 'file-document-outline'}

@@ -23,6 +23,12 @@ function getCaption(match, { t, format }) {
   return t('matchDetail.header.halfTime', { score: format.score(home, away) })
 }
 
+function getScoreVariant({ isScoreRecorded, homeScore, awayScore }) {
+  if (!isScoreRecorded) return 'displaySmall'
+  const hasTwoDigits = Math.max(homeScore, awayScore) > 9
+  return hasTwoDigits ? 'displayMedium' : 'displayLarge'
+}
+
 function Team({ preset, side }) {
   const { t } = useI18n()
   const styles = useThemedStyles(createStyles)
@@ -50,7 +56,7 @@ export function Scoreboard({ match }) {
       <Team preset={match.presetSnapshot} side="home" />
       <View style={styles.result}>
         <Text
-          variant={match.isScoreRecorded ? 'displayLarge' : 'displaySmall'}
+          variant={getScoreVariant(match)}
           aria-live="polite"
           maxFontSizeMultiplier={1}
           style={[styles.text, styles.score]}

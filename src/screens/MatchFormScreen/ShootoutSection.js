@@ -44,6 +44,7 @@ export function ShootoutSection({ control, preset }) {
             value={firstSide}
             onChange={firstSideField.onChange}
           />
+          <Text variant="bodyMedium">{t('matchForm.shootout.hint')}</Text>
           {assignKickSides({ kicks: fields, firstSide }).map(({ id, order, side }) => (
             <KickRow
               key={id}

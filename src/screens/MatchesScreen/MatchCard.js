@@ -60,7 +60,7 @@ function TeamRow({ summary, side }) {
   return (
     <View style={styles.teamRow}>
       <Kit colors={summary[`${side}Colors`]} size={24} />
-      <View style={styles.label}>
+      <View style={[styles.label, styles.teamName]}>
         <Text variant="titleMedium" numberOfLines={2}>
           {getTeamName(summary, side, t)}
         </Text>
@@ -121,6 +121,7 @@ const createStyles = (colors) =>
     captionRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, marginBottom: 4 },
     cardCount: { flexDirection: 'row', alignItems: 'center', gap: 2 },
     teamRow: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 32 },
+    teamName: { paddingVertical: 4 },
     label: { flex: 1, alignItems: 'flex-start' },
     secondaryText: { color: colors.onSurfaceVariant },
   })

@@ -67,6 +67,13 @@ test('shows no score for a match without a recorded one', async () => {
   expect(screen.queryByText('0')).toBeNull()
 })
 
+test('renders only the first rows of a long list', async () => {
+  const season = Array.from({ length: 150 }, (_, index) => buildMatch({ id: `match-${index}` }))
+  await launchPhone({ matches: season })
+
+  expect(getListedIds().length).toBeLessThan(20)
+})
+
 test('finds a team whatever the case and accents of the query', async () => {
   await launchPhone({ matches })
 

@@ -55,6 +55,8 @@ const createStyles = (colors) =>
       minHeight: MIN_TOUCH_SIZE,
       fontFamily: FONT_FAMILIES.medium,
       fontSize: 18,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       color: colors.onAppBar,
     },
     // Unlike Text, TextInput does not mirror its alignment.

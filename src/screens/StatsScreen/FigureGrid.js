@@ -1,16 +1,25 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Figure, FigureRow } from '../../components'
+import { useIsNarrow } from '../../components/useIsNarrow'
+
+const MIN_THREE_COLUMN_WIDTH = 290
 
 /** Lays `figures` (the props of Figure) out in columns that line up from row to row. */
-export function FigureGrid({ figures, isOnHero }) {
+export function FigureGrid({ figures }) {
+  const [isNarrow, onLayout] = useIsNarrow(MIN_THREE_COLUMN_WIDTH)
   return (
-    <FigureRow>
-      {figures.map((figure) => (
-        <Figure key={figure.label} isOnHero={isOnHero} style={styles.figure} {...figure} />
-      ))}
-    </FigureRow>
+    <View onLayout={onLayout}>
+      <FigureRow>
+        {figures.map((figure) => (
+          <Figure key={figure.label} style={isNarrow ? styles.half : styles.third} {...figure} />
+        ))}
+      </FigureRow>
+    </View>
   )
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 0, minWidth: '31%' } })
+const styles = StyleSheet.create({
+  half: { flexGrow: 0, width: '48%' },
+  third: { flexGrow: 0, minWidth: '31%' },
+})

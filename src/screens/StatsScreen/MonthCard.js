@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { Section, SectionHeading } from '../../components'
+import { Figure, FigureRow, Section, SectionHeading } from '../../components'
 import { useI18n } from '../../i18n'
 import { selectIsSubscribed, selectSettings } from '../../redux'
 import { getTotals } from '../../stats'
 import { useThemedStyles } from '../../theme'
-import { FigureGrid } from './FigureGrid'
 
 export function MonthCard({ monthGroup }) {
   const { t, format } = useI18n()
@@ -24,15 +23,17 @@ export function MonthCard({ monthGroup }) {
     label: t('stats.covered'),
     value: format.distance(totals.distanceM.total, distanceUnit, 0),
   }
+  const figures = isSubscribed ? [matches, cards, distance] : [matches, minutes]
   return (
     <Section isPadded style={styles.card}>
       <SectionHeading style={styles.heading}>
         {t('stats.monthSoFar', { month: format.month(monthGroup.month) })}
       </SectionHeading>
-      <FigureGrid
-        isOnHero
-        figures={isSubscribed ? [matches, cards, distance] : [matches, minutes]}
-      />
+      <FigureRow>
+        {figures.map((figure) => (
+          <Figure key={figure.label} isOnHero style={styles.figure} {...figure} />
+        ))}
+      </FigureRow>
     </Section>
   )
 }
@@ -40,5 +41,6 @@ export function MonthCard({ monthGroup }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     card: { gap: 6, backgroundColor: colors.hero },
+    figure: { flexGrow: 0, minWidth: '31%' },
     heading: { color: colors.heroAccent },
   })

@@ -28,11 +28,11 @@ function Averages({ totals }) {
   const averageM = totals.distanceM.average
   const figures = [
     ...getScoreFigures(totals, formatAverage, t),
+    { label: t('stats.sinBins'), value: formatAverage(totals.sinBins) },
     {
       label: t('stats.covered'),
       value: averageM === null ? NO_VALUE : format.distance(averageM, distanceUnit),
     },
-    { label: t('stats.sinBins'), value: formatAverage(totals.sinBins) },
   ]
   return (
     <Section isPadded>

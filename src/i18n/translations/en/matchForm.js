@@ -8,6 +8,7 @@ export default {
   shootout: {
     title: 'Penalty shoot-out',
     firstSide: 'Who kicked first?',
+    hint: 'Tap a result to change it. Shirt numbers are optional.',
     kick: 'Kick %{number}, %{team}',
     number: 'No.',
     scored: 'Scored',

@@ -18,7 +18,8 @@ export function EventRow({ row, preset, isSingleColumn, onPress, onLongPress }) 
   const { event } = row
   const { time, title, detail } = describeEvent(row, preset, { t, format })
   const side = event.type === 'goal' ? getScoringSide(event) : event.side
-  const teamName = getTeamName(preset, side, t)
+  const teamName = getTeamName(preset, event.side, t)
+  const caption = [detail, isSingleColumn && teamName].filter(Boolean).join(' · ')
   const isAtStart = side === 'home' && !isSingleColumn
   const spokenParts = new Set([time, teamName, t(`common.eventTypes.${event.type}`), title, detail])
   const textStyle = isAtStart && styles.textBeforeMinute
@@ -46,14 +47,9 @@ export function EventRow({ row, preset, isSingleColumn, onPress, onLongPress }) 
             <Text variant="titleSmall" style={textStyle}>
               {title}
             </Text>
-            {detail !== '' && (
+            {caption !== '' && (
               <Text variant="bodySmall" style={[styles.detail, textStyle]}>
-                {detail}
-              </Text>
-            )}
-            {isSingleColumn && (
-              <Text variant="bodySmall" style={styles.detail}>
-                {teamName}
+                {caption}
               </Text>
             )}
           </View>
@@ -77,12 +73,12 @@ const createStyles = (colors) =>
     half: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
     minute: {
       alignItems: 'center',
-      minWidth: 50,
+      minWidth: 52,
       paddingHorizontal: 4,
       borderRadius: 20,
       backgroundColor: colors.surfaceVariant,
     },
-    minuteText: { fontSize: 17, writingDirection: 'ltr' },
+    minuteText: { fontSize: 17 },
     texts: { flex: 1, alignItems: 'flex-start' },
     textsBeforeMinute: { alignItems: 'flex-end' },
     // React Native mirrors textAlign in a right-to-left layout and has no 'end' value.

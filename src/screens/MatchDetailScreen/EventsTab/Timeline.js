@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { Fragment, useMemo, useState } from 'react'
-import { PixelRatio, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Section } from '../../../components'
+import { useIsNarrow } from '../../../components/useIsNarrow'
 import { EventMenu } from './EventMenu'
 import { EventRow } from './EventRow'
 import { ShootoutRow } from './ShootoutRow'
@@ -16,8 +17,7 @@ export function Timeline({ match }) {
   const navigation = useNavigation()
   const rows = useMemo(() => createTimeline(match), [match])
   const [menuRow, setMenuRow] = useState(null)
-  const [width, setWidth] = useState(Infinity)
-  const isSingleColumn = width < MIN_TWO_COLUMN_WIDTH * PixelRatio.getFontScale()
+  const [isSingleColumn, onLayout] = useIsNarrow(MIN_TWO_COLUMN_WIDTH)
 
   function editEvent({ id }) {
     navigation.navigate('EventForm', { matchId: match.id, eventId: id })
@@ -28,7 +28,7 @@ export function Timeline({ match }) {
   }
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={onLayout}>
       <Section style={styles.card}>
         {rows.map((row) =>
           row.kind === 'event' ? (
