@@ -16,8 +16,9 @@ async function fireWatchEvent(id, eventName) {
   await act(async () => fireEvent(element, eventName))
 }
 
-export async function tapWatch(id) {
-  await fireWatchEvent(id, 'press')
+/** Taps the controls one after another. */
+export async function tapWatch(...ids) {
+  for (const id of ids) await fireWatchEvent(id, 'press')
 }
 
 /** Completes a long press without advancing the clock. */

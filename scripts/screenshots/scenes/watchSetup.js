@@ -1,0 +1,68 @@
+import { createWatchDriver } from '../../../test/e2e/watchDriver'
+import { buildPreset } from '../../../test/matchBuilders'
+
+/** Nearly stops the match clock, so that each size of a scene shows the same second. */
+const CLOCK_SPEED = 0.001
+const SQUAD_NAMES = ['Ana Costa', 'Sam Reid', 'Maximilian Oberhauser-Lindqvist', 'Kim Berg']
+
+export const SQUAD = SQUAD_NAMES.map((name, order) => ({
+  id: `player-${order}`,
+  presetId: 'preset-1',
+  side: 'home',
+  number: [1, 4, 7, 23][order],
+  name,
+  order,
+}))
+
+export const LONGEST_NAMES = {
+  name: 'Northumberland and District Sunday Football League, Division Two',
+  homeName: 'Borussia Mönchengladbach Altherren Reserve',
+  awayName: 'Wolverhampton Wanderers Supporters Club',
+  homeColors: ['#111111'],
+  awayColors: ['#FFFFFF', '#111111'],
+}
+
+/** `run` receives the preview together with the functions of createWatchDriver. */
+export function createScene(name, setup, run) {
+  return {
+    name: `watch-${name}`,
+    device: 'watch',
+    setup,
+    async run(preview) {
+      await preview.evaluateEnvironment(({ clock }, speed) => clock.setSpeed(speed), CLOCK_SPEED)
+      const driver = createWatchDriver(preview)
+      await driver.get('start-screen').waitFor()
+      await run?.({ ...preview, ...driver })
+    },
+  }
+}
+
+/** A scene that starts on the pre-match screen. `preset` overrides fields of the cup preset. */
+export function createPreMatchScene(name, { preset, ...setup }, run) {
+  return createScene(name, { presets: [buildPreset(preset)], ...setup }, async (watch) => {
+    await watch.tap('preset-preset-1')
+    if (setup.subscription !== 'free') await watch.tap('crown-hint-done')
+    await run?.(watch)
+  })
+}
+
+/** A scene that starts at the kickoff. */
+export function createMatchScene(name, options, run) {
+  return createPreMatchScene(name, options, async (watch) => {
+    await watch.hold('kickoff')
+    await run(watch)
+  })
+}
+
+/** Lets the notice of the last action expire. */
+export function waitForNotice({ get }) {
+  return get('notice').waitFor({ state: 'detached' })
+}
+
+export function scrollToEnd({ turnCrown }) {
+  return turnCrown(-200)
+}
+
+export function enterAmbient({ evaluateEnvironment }) {
+  return evaluateEnvironment(({ watch }) => watch.ambient.setAmbient(true))
+}
