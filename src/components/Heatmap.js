@@ -6,7 +6,7 @@ import { G, Path } from 'react-native-svg'
 import { Pitch, SWAP_ENDS_TRANSFORM } from './Pitch'
 
 // The layers are nested and translucent, so their colours blend into a gradient without a filter.
-const MAX_LAYER_OPACITY = 0.4
+const MAX_LAYER_OPACITY = 0.35
 
 function interpolateColor(scale, fraction) {
   const position = fraction * (scale.length - 1)
@@ -26,7 +26,7 @@ export function Heatmap({ heatmap, width, isFlipped, accessibilityLabel }) {
           key={level}
           d={path}
           fill={interpolateColor(heatScale, level)}
-          fillOpacity={Math.min(MAX_LAYER_OPACITY, 0.06 + level)}
+          fillOpacity={Math.min(MAX_LAYER_OPACITY, 0.03 + level * 0.7)}
           fillRule="evenodd"
         />
       )),

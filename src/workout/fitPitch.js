@@ -71,9 +71,10 @@ function removeExcursions(minutes) {
       }
     })
   }
-  return minutes.filter((_, index) =>
+  const remainingMinutes = minutes.filter((_, index) =>
     [-1, 0, 1].every((offset) => !excursionIndexes.has(index + offset)),
   )
+  return remainingMinutes.length > 0 ? remainingMinutes : minutes
 }
 
 function getEdgeM(minutes, angleRad) {

@@ -11,7 +11,9 @@ import {
   ROW_COUNT,
 } from './densityGrid'
 
-const LAYER_COUNT = 36
+const LAYER_COUNT = 48
+// Above 1, the layers are closer together at low densities, where the colour changes fastest.
+const DENSITY_EXPONENT = 1.25
 // Scaling to the maximum would let one long stop, such as for an injury, hide everything else.
 const PEAK_QUANTILE = 0.98
 
@@ -29,7 +31,7 @@ function createLayers(points) {
   const generator = contours().size([COLUMN_COUNT, ROW_COUNT])
   return Array.from({ length: LAYER_COUNT }, (_, index) => {
     const level = (index + 1) / LAYER_COUNT
-    const { coordinates } = generator.contour(grid, level * peak)
+    const { coordinates } = generator.contour(grid, level ** DENSITY_EXPONENT * peak)
     return { level, path: coordinates.flat().map(formatRing).join('') }
   })
 }
@@ -47,7 +49,7 @@ function getThirdPercentages(points) {
 /**
  * Returns `{ layers, thirdPercentages }` for the result of fitMatchPitch, or null if there is no
  * position. `period` limits it to that period. Each layer is `{ level, path }`: an SVG path in pitch
- * metres around the area with at least `level` (0 to 1) of the peak density.
+ * metres around the area whose heat is at least `level` (0 to 1).
  */
 export function createHeatmap(pitchPoints, period) {
   const points = (period ? filterByPeriods(pitchPoints, [period]) : pitchPoints).filter(isInGrid)

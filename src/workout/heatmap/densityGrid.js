@@ -3,7 +3,7 @@ import { FULL_SIZE_PITCH } from '../fitPitch'
 const CELL_SIZE_M = 1.25
 // The grid extends beyond the lines, so that the contours close outside the drawn area.
 const MARGIN_M = 7.5
-const BLUR_SIGMA_M = 2.9
+const BLUR_SIGMA_M = 2.6
 
 export const COLUMN_COUNT = Math.ceil((FULL_SIZE_PITCH.lengthM + 2 * MARGIN_M) / CELL_SIZE_M)
 export const ROW_COUNT = Math.ceil((FULL_SIZE_PITCH.widthM + 2 * MARGIN_M) / CELL_SIZE_M)

@@ -12,7 +12,7 @@ export default {
   noRoute: {
     title: 'No route recorded',
     accessOff:
-      'Location access is off on your watch. To record your route next time, open Refdial’s permissions in the watch’s settings and allow location.',
+      'Location access is off on your watch. In its settings, allow Refdial to use location before your next match.',
     noSignal: 'The watch could not follow your position. GPS needs a clear view of the sky.',
   },
 }

@@ -22,7 +22,7 @@ export default {
   healthAccessOff: {
     title: 'Health access off',
     message:
-      'This permission is granted on your watch. To record your heart rate next time, open Refdial’s permissions in the watch’s settings and allow sensors.',
+      'You give this permission on your watch. In its settings, allow Refdial to use sensors before your next match.',
     openSettings: 'Open settings',
   },
   noHeartRate: {

@@ -1,23 +1,16 @@
-import { fireEvent } from '@testing-library/react-native'
-
 import { buildMatch } from '../../../../test/matchBuilders'
-import { advanceTime, applyLayout, renderApps } from '../../../../test/renderApps'
+import { tapLabel, tapTestId } from '../../../../test/phoneActions'
+import { renderApps } from '../../../../test/renderApps'
 import { buildSweep, buildTrack } from '../../../../test/trackBuilders'
 
 const FIRST_HALF = buildSweep()
 const SECOND_HALF_AT_LEFT_END = [3600, 3601, 3602].map((t) => ({ t, x: -35, y: 0 }))
 const TRACK = buildTrack([...FIRST_HALF, ...SECOND_HALF_AT_LEFT_END])
 
-async function press(element) {
-  fireEvent.press(element)
-  await advanceTime(0)
-  await applyLayout()
-}
-
 async function openMapTab(workout = { track: TRACK }) {
   const { phone } = await renderApps({ devices: ['phone'], matches: [buildMatch({ workout })] })
-  await press(phone.getByTestId('match-match-1'))
-  await press(phone.getByTestId('tab-Map'))
+  await tapTestId('match-match-1')
+  await tapTestId('tab-Map')
   return phone
 }
 
@@ -28,20 +21,20 @@ test('describes the heatmap of the whole match', async () => {
 
 test('limits the heatmap to the chosen period', async () => {
   const phone = await openMapTab()
-  await press(phone.getByRole('radio', { name: '2nd half' }))
+  await tapLabel('2nd half')
   expect(phone.getByLabelText('Left third: 100%')).toBeOnTheScreen()
 })
 
 test('swaps the thirds when the pitch is flipped', async () => {
   const phone = await openMapTab()
-  await press(phone.getByRole('radio', { name: '2nd half' }))
-  await press(phone.getByRole('switch', { name: 'Flip the pitch' }))
+  await tapLabel('2nd half')
+  await tapLabel('Flip the pitch')
   expect(phone.getByLabelText('Right third: 100%')).toBeOnTheScreen()
 })
 
 test('reports a period without positions', async () => {
   const phone = await openMapTab({ track: buildTrack(FIRST_HALF) })
-  await press(phone.getByRole('radio', { name: '2nd half' }))
+  await tapLabel('2nd half')
   expect(phone.getByText('No route recorded in this period')).toBeOnTheScreen()
 })
 

@@ -1,4 +1,5 @@
 import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { EmptyState, Figure, FigureRow, Section } from '../../../components'
@@ -17,11 +18,17 @@ function TotalsCard({ workout, unit }) {
     <Section isPadded>
       <FigureRow>
         <Figure
+          style={styles.figure}
           value={format.distance(workout.distanceM, unit)}
           label={t('workout.totals.distance')}
         />
-        <Figure value={format.number(workout.sprints)} label={t('workout.totals.sprints')} />
         <Figure
+          style={styles.figure}
+          value={format.number(workout.sprints)}
+          label={t('workout.totals.sprints')}
+        />
+        <Figure
+          style={styles.figure}
           value={format.speed(workout.topSpeedKmh, unit)}
           label={t(`workout.totals.topSpeed.${unit}`)}
         />
@@ -80,3 +87,8 @@ export function WorkoutTab({ match }) {
     </WorkoutLoader>
   )
 }
+
+const styles = StyleSheet.create({
+  // The distance is wider than the other figures, so they share the spare width instead.
+  figure: { minWidth: 0 },
+})

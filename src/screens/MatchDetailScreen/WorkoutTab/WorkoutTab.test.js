@@ -1,7 +1,6 @@
-import { fireEvent } from '@testing-library/react-native'
-
 import { buildMatch } from '../../../../test/matchBuilders'
-import { advanceTime, applyLayout, renderApps } from '../../../../test/renderApps'
+import { tapLabel, tapTestId } from '../../../../test/phoneActions'
+import { applyLayout, renderApps } from '../../../../test/renderApps'
 import { buildRun, buildTrack } from '../../../../test/trackBuilders'
 
 const WORKOUT = {
@@ -17,18 +16,13 @@ const HEALTH_DENIED_WORKOUT = {
   permissions: { heartRate: 'denied', location: 'granted' },
 }
 
-async function press(element) {
-  fireEvent.press(element)
-  await advanceTime(0)
-  await applyLayout()
-}
-
 async function openWorkoutTab({ workout = WORKOUT, settings, storageFaults } = {}) {
   const matches = [buildMatch({ workout })]
   const apps = await renderApps({ devices: ['phone'], matches, settings })
-  await press(apps.phone.getByTestId('match-match-1'))
+  await tapTestId('match-match-1')
   Object.assign(apps.environment.phone.files.faults, storageFaults)
-  await press(apps.phone.getByTestId('tab-Workout'))
+  await tapTestId('tab-Workout')
+  await applyLayout()
   return apps
 }
 
@@ -60,8 +54,8 @@ test('shows the distance beside "Health access off"', async () => {
 })
 
 test('links "Health access off" to the settings', async () => {
-  const { phone, environment } = await openWorkoutTab({ workout: HEALTH_DENIED_WORKOUT })
-  await press(phone.getByLabelText('Open settings'))
+  const { environment } = await openWorkoutTab({ workout: HEALTH_DENIED_WORKOUT })
+  await tapLabel('Open settings')
   expect(environment.phone.system.settingsOpenCount).toBe(1)
 })
 
@@ -89,6 +83,6 @@ test('shows a loading indicator during a slow read', async () => {
 test('shows the workout on a retry after a failed read', async () => {
   const { phone, environment } = await openWorkoutTab({ storageFaults: { isReadFailing: true } })
   environment.phone.files.faults.isReadFailing = false
-  await press(phone.getByLabelText('Try again'))
+  await tapLabel('Try again')
   expect(phone.getByLabelText('Distance: 3.1 km')).toBeOnTheScreen()
 })

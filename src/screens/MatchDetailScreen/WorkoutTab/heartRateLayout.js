@@ -1,18 +1,19 @@
 import { getEventMinute } from '../../../match'
 import { getHeartRateLines, getPeriodInterval } from '../../../workout'
 
-export const CHART_HEIGHT = 152
+export const CHART_HEIGHT = 140
 
 const INSETS = { left: 32, right: 10, top: 8, bottom: 24 }
 const POINT_SPACING = 3
 const MIN_MARK_SPACING = 32
 const MAX_BPM_INTERVAL_COUNT = 4
+const BASELINE_CLEARANCE_BPM = 5
 const BPM_STEPS = [10, 20, 30, 40, 50, 100]
 
 /** Returns round, evenly spaced values from below minBpm to at least maxBpm. */
 function getBpmTicks(minBpm, maxBpm) {
   const createTicks = (step) => {
-    const firstIndex = Math.ceil(minBpm / step) - 1
+    const firstIndex = Math.floor((minBpm - BASELINE_CLEARANCE_BPM) / step)
     const length = Math.ceil(maxBpm / step) - firstIndex + 1
     return Array.from({ length }, (_, index) => (firstIndex + index) * step)
   }
