@@ -3,7 +3,6 @@ import { DateTime } from 'luxon'
 import { summarizeMatch } from '../match'
 import {
   createCodedError,
-  deleteLeftover,
   getSettingsChanges,
   isBackupPresetNewer,
   isDataError,
@@ -17,6 +16,7 @@ import { matchesSlice } from './MatchesSlice'
 import { commitMatchChanges, runMatchTask } from './matchIndex'
 import { selectAllPresets, selectPresetById, upsertPreset } from './PresetsSlice'
 import { selectSettings, settingsSlice, updateSettings } from './SettingsSlice'
+import { deleteTemporaryFiles } from './temporaryFileThunks'
 
 const BACKUP_DIRECTORY = 'backups'
 const IMPORT_PATH = `${BACKUP_DIRECTORY}/import.jsonl`
@@ -39,13 +39,8 @@ function createProgressReporter(step, { onProgress, signal }) {
   }
 }
 
-/** Never rejects: the next launch tries again. */
 export function deleteTemporaryBackups() {
-  return async (_dispatch, _getState, { temporaryFiles }) => {
-    for (const name of await temporaryFiles.listFiles(BACKUP_DIRECTORY).catch(() => [])) {
-      await deleteLeftover(temporaryFiles, `${BACKUP_DIRECTORY}/${name}`)
-    }
-  }
+  return deleteTemporaryFiles(BACKUP_DIRECTORY)
 }
 
 function writeBackupFile(matchFiles, path, options) {

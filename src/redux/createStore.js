@@ -4,6 +4,7 @@ import { entitlementSchema, presetSchema, settingsSchema, squadSchema } from '..
 import { createMatchStorage, createPersistentStore } from '../storage'
 import { deleteTemporaryBackups } from './backupThunks'
 import { entitlementSlice, startBillingSync } from './EntitlementSlice'
+import { deleteTemporaryExports } from './exportThunks'
 import { matchesSlice, selectAreAllYearsLoaded } from './MatchesSlice'
 import { completeMatchIndex, loadRecentMatches } from './matchIndex'
 import { presetsSlice } from './PresetsSlice'
@@ -72,6 +73,7 @@ export function createStore(services) {
       ]
       await store.dispatch(deleteExpiredReplays())
       await store.dispatch(deleteTemporaryBackups())
+      await store.dispatch(deleteTemporaryExports())
     },
 
     stop() {

@@ -1,6 +1,7 @@
 export * from './backupThunks'
 export * from './createStore'
 export * from './EntitlementSlice'
+export * from './exportThunks'
 export * from './MatchesSlice'
 export * from './matchThunks'
 export * from './PresetsSlice'
