@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { createFrameReader, createFrames } from './frames'
 import { stringifyAscii } from './json'
