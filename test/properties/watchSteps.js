@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { EVENT_TYPES, RECIPIENT_TYPES, SIDES } from '../../src/match'
 import * as thunks from '../../watch/src/redux/match'
