@@ -12,6 +12,7 @@ export function HeatLegend() {
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
   const scale = [colors.turf, ...colors.heatScale]
+  const [startX, endX] = isRightToLeft ? ['100%', '0%'] : ['0%', '100%']
 
   return (
     <View aria-hidden style={styles.row}>
@@ -21,7 +22,7 @@ export function HeatLegend() {
       <View style={styles.bar}>
         <Svg width="100%" height={BAR_HEIGHT}>
           <Defs>
-            <LinearGradient id="heat" x1={isRightToLeft ? 1 : 0} x2={isRightToLeft ? 0 : 1}>
+            <LinearGradient id="heat" x1={startX} x2={endX}>
               {scale.map((color, index) => (
                 <Stop key={color} offset={index / (scale.length - 1)} stopColor={color} />
               ))}

@@ -32,7 +32,7 @@ export function MapControls({ match, periodIndex, isFlipped, onPeriodChange, onF
       </ScrollView>
       <IconButton
         icon="flip-horizontal"
-        mode={isFlipped ? 'contained' : undefined}
+        mode={isFlipped ? 'contained-tonal' : undefined}
         role="switch"
         aria-checked={isFlipped}
         accessibilityLabel={t('map.flip')}
