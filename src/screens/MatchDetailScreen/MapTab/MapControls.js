@@ -32,7 +32,8 @@ export function MapControls({ match, periodIndex, isFlipped, onPeriodChange, onF
       </ScrollView>
       <IconButton
         icon="flip-horizontal"
-        mode={isFlipped ? 'contained-tonal' : undefined}
+        mode={isFlipped ? 'contained' : undefined}
+        selected={isFlipped}
         role="switch"
         aria-checked={isFlipped}
         accessibilityLabel={t('map.flip')}
