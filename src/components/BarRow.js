@@ -17,7 +17,9 @@ export function BarRow({ label, detail, value, fraction, color }) {
           {label}
           {detail && <Text variant="bodySmall" style={styles.detail}>{`  ${detail}`}</Text>}
         </Text>
-        <Text variant="headlineMedium">{value}</Text>
+        <Text variant="headlineMedium" style={styles.value}>
+          {value}
+        </Text>
       </View>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: color }]} />
@@ -31,6 +33,7 @@ const createStyles = (colors) =>
     row: { gap: 2 },
     texts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
     label: { flexShrink: 1 },
+    value: { flexShrink: 0 },
     detail: { color: colors.onSurfaceVariant },
     track: { height: 10, borderRadius: 5, backgroundColor: colors.chartTrack },
     bar: { height: 10, borderRadius: 5 },
