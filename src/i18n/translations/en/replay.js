@@ -1,0 +1,42 @@
+export default {
+  title: 'Replay',
+  play: 'Play',
+  pause: 'Pause',
+  playAgain: 'Play again',
+  position: 'Position in the replay',
+  pitch: 'Pitch with the two teams and their goals',
+  availableUntil: 'Available until %{day}, %{time}. Positions are for illustration.',
+  kickoff: 'Kick-off',
+  goal: 'Goal!',
+  ownGoal: 'Own goal',
+  penaltyGoal: 'Penalty scored!',
+  penaltyMinute: '%{minute} (pen)',
+  ownGoalMinute: '%{minute} (og)',
+  shootout: 'Penalty shoot-out',
+  kickScored: 'Scored',
+  kickMissed: 'Missed',
+  result: {
+    win: 'Winner: %{team}',
+    shootoutWin: 'Winner on penalties: %{team}',
+    draw: 'A draw',
+    goalless: 'A goalless draw',
+    unrecorded: 'No score was recorded',
+  },
+  create: 'Create again',
+  expired: {
+    title: 'Video expired — create again',
+    message: 'A replay is kept for 24 hours. The match is still here, so a new one takes a moment.',
+  },
+  unreadable: {
+    title: 'This replay could not be opened',
+    message: 'Its file is missing or damaged. The match is still here, so you can create it again.',
+  },
+  failed: {
+    title: 'The replay could not be created',
+    message: 'Free up some space on the phone and try again.',
+  },
+  locked: {
+    title: 'Replays need a subscription',
+    message: 'Subscribe to watch any match again, goal by goal.',
+  },
+}
