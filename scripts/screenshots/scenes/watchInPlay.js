@@ -175,16 +175,13 @@ export const scenes = [
     await watch.recordEvent('away', 'sinBin', 3)
     await watch.recordEvent('home', 'sub', 1, 23)
     await watch.tap('open-controls', 'open-events')
-    await waitForNotice(watch)
   }),
   createMatchScene('controls-event-detail', {}, async (watch) => {
     await watch.recordEvent('home', 'yellow', 4)
     await watch.tap('open-controls', 'open-events', 'event-0')
-    await waitForNotice(watch)
   }),
   createMatchScene('controls-offence', {}, async (watch) => {
     await watch.recordEvent('home', 'red', 4)
     await watch.tap('open-controls', 'open-events', 'event-0', 'edit-offence')
-    await waitForNotice(watch)
   }),
 ]

@@ -5,6 +5,7 @@ import { COLORS } from './theme'
 
 /** The largest font size setting of Wear OS. */
 const MAX_FONT_SCALE = 1.3
+const LINE_HEIGHT_RATIO = 1.2
 
 /**
  * Watch text. `isFigure` selects the condensed face. Only text that `isScalable` follows the
@@ -19,6 +20,7 @@ export function Label({
   style,
   ...textProps
 }) {
+  const lineHeight = Math.ceil(size * LINE_HEIGHT_RATIO)
   return (
     <Text
       numberOfLines={lineCount}
@@ -27,7 +29,8 @@ export function Label({
       style={[
         styles.label,
         isFigure && styles.figure,
-        { color, fontSize: size, lineHeight: Math.ceil(size * 1.2) },
+        // Digits fit into a row that is lower than their line; `minHeight` keeps them uncropped.
+        { color, fontSize: size, lineHeight, minHeight: lineHeight },
         style,
       ]}
       {...textProps}

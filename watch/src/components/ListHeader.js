@@ -16,7 +16,7 @@ export function ListHeader({ title, leading, onBack }) {
       testID="watch-back"
       label={t('actions.backFrom', { title })}
       style={styles.header}
-      hitSlop={4}
+      hitSlop={{ bottom: 8 }}
       onPress={onBack}
     >
       <View style={styles.title}>
@@ -35,7 +35,7 @@ export function ListHeader({ title, leading, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 44, alignItems: 'center', justifyContent: 'center', paddingTop: 16 },
+  header: { minHeight: 40, alignItems: 'center', justifyContent: 'center', paddingTop: 14 },
   title: { maxWidth: 124, flexDirection: 'row', alignItems: 'center', gap: 3 },
   text: { flexShrink: 1 },
 })

@@ -5,7 +5,7 @@ import { Label } from './Label'
 import { COLORS, TONES } from './theme'
 import { Touchable } from './Touchable'
 
-/** A brief message across the middle of the screen, between the large clock and the score. */
+/** A brief message that starts under the large clock, so that it never hides the time. */
 export function Notice({ text, tone = 'bright', action }) {
   const { background, foreground } = TONES[tone]
   return (
@@ -17,7 +17,7 @@ export function Notice({ text, tone = 'bright', action }) {
             role="alert"
             aria-live="polite"
             color={foreground}
-            size={action ? 12 : 14}
+            size={action ? 12 : 13}
             lineCount={3}
           >
             {text}
@@ -44,20 +44,19 @@ const styles = StyleSheet.create({
   layer: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: 8,
+    paddingTop: 86,
     pointerEvents: 'box-none',
   },
   pill: {
-    maxWidth: 180,
+    maxWidth: 172,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 2,
     borderColor: COLORS.background,
-    borderRadius: 28,
+    borderRadius: 26,
     pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 4, pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 4, pointerEvents: 'none' },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,5 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react'
 
+import { useFeedback } from './FeedbackProvider'
+
 export const RouterContext = createContext(null)
 
 /**
@@ -7,6 +9,7 @@ export const RouterContext = createContext(null)
  * `route` is `{ name, params }` or undefined. The stack is emptied whenever `resetKey` changes.
  */
 export function useRouteStack(resetKey) {
+  const { hideNotice } = useFeedback()
   const [routes, setRoutes] = useState([])
   const [lastResetKey, setLastResetKey] = useState(resetKey)
   if (resetKey !== lastResetKey) {
@@ -16,11 +19,14 @@ export function useRouteStack(resetKey) {
 
   const router = useMemo(
     () => ({
-      open: (name, params) => setRoutes((stack) => [...stack, { name, params }]),
+      open(name, params) {
+        hideNotice()
+        setRoutes((stack) => [...stack, { name, params }])
+      },
       close: () => setRoutes((stack) => stack.slice(0, -1)),
       closeAll: () => setRoutes([]),
     }),
-    [],
+    [hideNotice],
   )
   return { route: routes.at(-1), router }
 }

@@ -10,23 +10,24 @@ import { Label } from './Label'
 import { Touchable } from './Touchable'
 import { useTeams } from './useTeams'
 
-function TeamMark({ team, kitSize, hasCode, onPress }) {
+function TeamMark({ team, kitSize, hasName, onPress }) {
   const content = (
     <>
-      <Kit colors={team.colors} size={hasCode ? kitSize - 2 : kitSize} />
-      {hasCode && (
+      <Kit colors={team.colors} size={kitSize} />
+      {hasName && (
         <Label isFigure size={12} aria-label={team.name}>
-          {team.code}
+          {team.shortName}
         </Label>
       )}
     </>
   )
-  if (!onPress) return <View style={styles.team}>{content}</View>
+  const style = [styles.team, hasName && styles.namedTeam]
+  if (!onPress) return <View style={style}>{content}</View>
   return (
     <Touchable
       testID={`watch-team-${team.side}`}
       label={team.name}
-      style={styles.team}
+      style={style}
       onPress={() => onPress(team.side)}
     >
       {content}
@@ -40,7 +41,7 @@ export function ScoreLine({ size, kitSize, onTeamPress, testID }) {
   const { events, isScoreRecorded } = useSelector(selectMatch)
   const teams = useTeams()
   const { home, away } = getScore(events)
-  const markProps = { kitSize, hasCode: !isScoreRecorded, onPress: onTeamPress }
+  const markProps = { kitSize, hasName: !isScoreRecorded, onPress: onTeamPress }
   const hasTwoDigitScore = Math.max(home, away) >= 10
 
   return (
@@ -75,5 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  namedTeam: { width: 68 },
   score: { marginHorizontal: -3, pointerEvents: 'none' },
 })

@@ -23,7 +23,7 @@ function CurvedRow({ scrollY, children }) {
     const distance = Math.abs(centerY.get() - scrollY.get() - DIAL_CENTER)
     return {
       opacity: interpolate(distance, [56, DIAL_CENTER], [1, 0.5], 'clamp'),
-      transform: [{ scale: interpolate(distance, [24, 60, DIAL_CENTER], [1, 0.84, 0.6], 'clamp') }],
+      transform: [{ scale: interpolate(distance, [30, 62, DIAL_CENTER], [1, 0.84, 0.6], 'clamp') }],
     }
   })
   return (
@@ -41,7 +41,7 @@ function PositionIndicator({ scrollY, maxScrollY }) {
   const positionStyle = useAnimatedStyle(() => {
     const position = interpolate(scrollY.get(), [0, maxScrollY], [-1, 1], 'clamp')
     return {
-      transform: [isRound ? { rotate: `${position * 24}deg` } : { translateY: position * 60 }],
+      transform: [isRound ? { rotate: `${position * 16}deg` } : { translateY: position * 60 }],
     }
   })
   return (

@@ -23,11 +23,11 @@ export function SideChoice({ question, onChoose, onCancel, testID, children }) {
         role="heading"
         size={children ? 13 : 15}
         lineCount={children ? 1 : 2}
-        style={styles.question}
+        style={[styles.question, !children && styles.soleQuestion]}
       >
         {question}
       </Label>
-      <View style={styles.teams}>
+      <View style={[styles.teams, !children && styles.centeredTeams]}>
         {SIDES.map((side) => (
           <Touchable
             key={side}
@@ -51,6 +51,8 @@ export function SideChoice({ question, onChoose, onCancel, testID, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   question: { maxWidth: 156, marginBottom: 5 },
+  soleQuestion: { maxWidth: 136, marginBottom: 10 },
+  centeredTeams: { marginBottom: 10 },
   teams: { flexDirection: 'row', gap: 4 },
   team: {
     width: 80,

@@ -9,7 +9,7 @@ import { COLORS } from './theme'
 
 const ICON = 'content-save-alert'
 
-/** Explains a failed write once, then marks the top of the screen without hiding the clock. */
+/** Explains a failed write when it appears, then marks the top of the screen. */
 export function WriteFailureMark() {
   const { t } = useI18n()
   const { showNotice } = useFeedback()

@@ -1,4 +1,4 @@
-import { getScoringSide } from '../../../src/match'
+import { formatEventMinute, getScoringSide } from '../../../src/match'
 
 const SEPARATOR = ' · '
 
@@ -11,6 +11,14 @@ export function joinFacts(...facts) {
 export function formatPlayer(playerNumber, playerName) {
   if (!playerNumber) return ''
   return playerName ? `#${playerNumber} ${playerName}` : `#${playerNumber}`
+}
+
+/** Returns the minute of an event or a match time or, outside play, the name of its phase. */
+export function formatEventTime(matchTime, preset, t) {
+  const { matchPhase } = matchTime
+  return matchPhase === 'play'
+    ? formatEventMinute(matchTime, preset)
+    : t(`events.phases.${matchPhase}`)
 }
 
 export function formatEventType(event, t) {

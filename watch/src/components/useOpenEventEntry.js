@@ -11,14 +11,13 @@ import { useRouter } from './RouteStack'
  */
 export function useOpenEventEntry() {
   const { t } = useI18n()
-  const { showNotice, hideNotice } = useFeedback()
+  const { showNotice } = useFeedback()
   const dispatch = useDispatch()
   const router = useRouter()
   const canRecordEvents = useSelector(selectCanRecordEvents)
 
   return function openEventEntry(side) {
     if (canRecordEvents) {
-      hideNotice()
       router.open('eventEntry', { side, matchTime: dispatch(readMatchTime()) })
       return
     }

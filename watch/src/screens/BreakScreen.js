@@ -43,7 +43,7 @@ const STEPS = {
   finish: { testID: 'watch-finish', createThunk: finishMatch, icon: 'flag-checkered' },
 }
 
-/** The ring, the title and the time left. A compact countdown shares the title's line. */
+/** The ring, the title and the time left. A compact countdown is one line, to make room for tiles. */
 function Countdown({ title, isCompact = false }) {
   const { t } = useI18n()
   const { displaySec, isOverrun, ringFraction } = getBreakClock(
@@ -52,22 +52,21 @@ function Countdown({ title, isCompact = false }) {
   )
   const color = isOverrun ? COLORS.addedTime : COLORS.paused
   const clock = (isOverrun ? '+' : '') + formatClock(displaySec)
+  if (isCompact) return <Title color={color}>{joinFacts(title, clock)}</Title>
   return (
     <>
       <EdgeRing label={t('break.ring')} fill={ringFraction} color={color} />
-      <Title color={color}>{isCompact ? joinFacts(title, clock) : title}</Title>
-      {!isCompact && (
-        <LeftToRightView style={styles.clock}>
-          <Label
-            testID="watch-break-clock"
-            isFigure
-            size={clock.length > 5 ? 44 : 52}
-            color={isOverrun ? color : COLORS.text}
-          >
-            {clock}
-          </Label>
-        </LeftToRightView>
-      )}
+      <Title color={color}>{title}</Title>
+      <LeftToRightView style={styles.clock}>
+        <Label
+          testID="watch-break-clock"
+          isFigure
+          size={clock.length > 5 ? 44 : 52}
+          color={isOverrun ? color : COLORS.text}
+        >
+          {clock}
+        </Label>
+      </LeftToRightView>
     </>
   )
 }
@@ -89,6 +88,9 @@ function Interval({ match }) {
   return (
     <>
       <Countdown title={t(`break.kinds.${getBreak(match).kind}`)} />
+      <View style={kickoffSide ? styles.raisedScore : styles.score}>
+        <ScoreLine testID="watch-break-score" size={26} kitSize={24} onTeamPress={openEventEntry} />
+      </View>
       <IconButton
         testID="watch-open-controls"
         icon="dots-horizontal"
@@ -96,9 +98,6 @@ function Interval({ match }) {
         style={styles.controls}
         onPress={() => router.open('controls')}
       />
-      <View style={kickoffSide ? styles.raisedScore : styles.score}>
-        <ScoreLine testID="watch-break-score" size={26} kitSize={24} onTeamPress={openEventEntry} />
-      </View>
       {kickoffSide && (
         <Label
           testID="watch-next-kickoff"
@@ -180,8 +179,8 @@ export function BreakScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
   title: { maxWidth: 116, marginTop: 20 },
-  clock: { height: 50, justifyContent: 'center' },
-  controls: { position: 'absolute', top: 72, alignSelf: 'flex-end' },
+  clock: { height: 50, justifyContent: 'center', paddingBottom: 3 },
+  controls: { position: 'absolute', top: 72, alignSelf: 'flex-end', marginHorizontal: 3 },
   score: { marginTop: 2 },
   raisedScore: { marginTop: -6 },
   kickoff: { position: 'absolute', top: 122, maxWidth: 156 },

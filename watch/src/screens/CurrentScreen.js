@@ -78,9 +78,10 @@ export function CurrentScreen() {
   })
   useMatchAnnouncements()
 
+  const isScreenCovered = isAmbient || crownOverlay !== null
   useEffect(() => {
-    if (isAmbient) hideNotice()
-  }, [isAmbient, hideNotice])
+    if (isScreenCovered) hideNotice()
+  }, [isScreenCovered, hideNotice])
 
   function renderScreen() {
     if (isAmbient) return <AmbientScreen />

@@ -37,7 +37,7 @@ export function SendingOffScreen({ notice: { side, playerNumber, playerName } })
         <Label color={COLORS.yellowCard} style={styles.title}>
           {t('sendingOff.title')}
         </Label>
-        <Label isFigure size={26}>
+        <Label isFigure size={25}>
           {t('sendingOff.sendOff', { number: playerNumber })}
         </Label>
         <View style={styles.team}>

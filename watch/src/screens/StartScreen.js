@@ -67,8 +67,8 @@ export function StartScreen() {
           label={preset.name}
           leading={
             <View style={styles.kits}>
-              <Kit colors={preset.homeColors} size={19} />
-              <Kit colors={preset.awayColors} size={19} />
+              <Kit colors={preset.homeColors} size={18} />
+              <Kit colors={preset.awayColors} size={18} />
             </View>
           }
           {...getPresetProps(preset)}
@@ -88,5 +88,5 @@ export function StartScreen() {
 
 const styles = StyleSheet.create({
   time: { paddingTop: 16, paddingBottom: 6 },
-  kits: { flexDirection: 'row', gap: 1 },
+  kits: { flexDirection: 'row', marginHorizontal: -3 },
 })

@@ -27,5 +27,5 @@ export function ControlsHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: -6 },
+  header: { marginBottom: -3 },
 })

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useI18n } from '../../../../src/i18n'
-import { formatEventMinute, getOppositeSide } from '../../../../src/match'
+import { getOppositeSide } from '../../../../src/match'
 import {
   COLORS,
   EventSymbol,
+  formatEventTime,
   Icon,
   joinFacts,
   PlayerPicker,
@@ -67,7 +68,7 @@ export function EventEntryScreen({ side, matchTime }) {
     if (fields.type === 'sub') return t('entry.playerOff')
     if (fields.isOwnGoal) return t('entry.ownGoalShort')
     if (fields.recipientType) return t('entry.bench')
-    return formatEventMinute(matchTime, presetSnapshot)
+    return formatEventTime(matchTime, presetSnapshot, t)
   }
 
   function renderSymbol() {

@@ -35,7 +35,7 @@ async function getLatestEventRow() {
 
 test('a caution with a shirt number takes three taps', async () => {
   await tapWatch('team-home', 'event-type-yellow', 'player-7')
-  expect(await getLatestEventRow()).toHaveAccessibleName('1′ · RIV, Caution · #7')
+  expect(await getLatestEventRow()).toHaveAccessibleName('RIV · 1′, Caution · #7')
 })
 
 test('the time is that of the tap on the team', async () => {
@@ -43,17 +43,17 @@ test('the time is that of the tap on the team', async () => {
   await tapWatch('team-home', 'event-type-goal')
   await advanceTime(10_000)
   await tapWatch('player-9')
-  expect(await getLatestEventRow()).toHaveAccessibleName('1′ · RIV, Goal · #9')
+  expect(await getLatestEventRow()).toHaveAccessibleName('RIV · 1′, Goal · #9')
 })
 
 test('an own goal lists the opponents and counts for the tapped team', async () => {
   await tapWatch('team-home', 'event-type-goal', 'own-goal', 'player-5')
-  expect(await getLatestEventRow()).toHaveAccessibleName('1′ · RIV, Own goal · #5 Kim Berg')
+  expect(await getLatestEventRow()).toHaveAccessibleName('RIV · 1′, Own goal · #5 Kim Berg')
 })
 
 test('a substitution asks for the player leaving, then the player entering', async () => {
   await recordEvent({ side: 'home', type: 'sub', playerNumber: 9, playerInNumber: 44 })
-  expect(await getLatestEventRow()).toHaveAccessibleName('1′ · RIV, Substitution · #9 off, #44 on')
+  expect(await getLatestEventRow()).toHaveAccessibleName('RIV · 1′, Substitution · #9 off, #44 on')
 })
 
 test.each([
@@ -68,6 +68,12 @@ test('a break offers no goal', async () => {
   await endPeriod()
   await tapWatch('team-home')
   expect(queryWatchElement('event-type-goal')).toBeNull()
+})
+
+test('a card in a break is listed under the break', async () => {
+  await endPeriod()
+  await recordEvent({ side: 'home', type: 'yellow', playerNumber: 3 })
+  expect(await getLatestEventRow()).toHaveAccessibleName('RIV · Break, Caution · #3')
 })
 
 describe('an unfinished entry', () => {
@@ -148,7 +154,7 @@ describe('the event list', () => {
 
   test('sets the player afterwards', async () => {
     await tapWatch('edit-player', 'player-8', 'back')
-    expect(getWatchElement('event-0')).toHaveAccessibleName('1′ · RIV, Caution · #8')
+    expect(getWatchElement('event-0')).toHaveAccessibleName('RIV · 1′, Caution · #8')
   })
 
   test('sets the offence of a card', async () => {

@@ -2,9 +2,10 @@ import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useI18n } from '../../../../src/i18n'
-import { findEvent, formatEventMinute } from '../../../../src/match'
+import { findEvent } from '../../../../src/match'
 import {
   EventSymbol,
+  formatEventTime,
   formatPlayer,
   joinFacts,
   ListHeader,
@@ -32,7 +33,7 @@ export function EventDetailScreen({ eventId }) {
   const isSubstitution = event.type === 'sub'
 
   const headerProps = {
-    title: joinFacts(teams[event.side].code, formatEventMinute(event, match.presetSnapshot)),
+    title: joinFacts(teams[event.side].code, formatEventTime(event, match.presetSnapshot, t)),
     leading: <EventSymbol type={event.type} size={15} />,
   }
   const pickerProps = {

@@ -2,16 +2,12 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { useI18n } from '../../../../src/i18n'
-import {
-  formatClock,
-  formatEventMinute,
-  getActiveSinBins,
-  resolveSecondCautions,
-} from '../../../../src/match'
+import { formatClock, getActiveSinBins, resolveSecondCautions } from '../../../../src/match'
 import {
   COLORS,
   EventSymbol,
   formatEventPlayers,
+  formatEventTime,
   formatEventType,
   formatPlayer,
   getListedSide,
@@ -69,8 +65,8 @@ export function EventListScreen() {
             </View>
           }
           label={joinFacts(
-            formatEventMinute(event, presetSnapshot),
             teams[getListedSide(event)].code,
+            formatEventTime(event, presetSnapshot, t),
           )}
           detail={joinFacts(formatEventType(event, t), formatEventPlayers(event, t))}
           onPress={() => router.open('eventDetail', { eventId: event.id })}

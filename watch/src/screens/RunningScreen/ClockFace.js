@@ -110,7 +110,7 @@ export function RegulationEndNotice() {
 const styles = StyleSheet.create({
   face: { alignItems: 'center', paddingTop: 19 },
   status: { maxWidth: 112 },
-  largeClock: { height: 50, justifyContent: 'center' },
+  largeClock: { height: 50, justifyContent: 'center', paddingBottom: 4 },
   smallClocks: {
     height: 26,
     flexDirection: 'row',

@@ -94,7 +94,7 @@ describe('a team pane', () => {
     expect(getWatchElement('sin-bins-away')).toHaveTextContent('7 · 6:12')
   })
 
-  test('counts the sin bins that do not fit', async () => {
+  test('counts the sin bins that end later', async () => {
     await startMatch()
     for (const playerNumber of [2, 3, 4])
       await recordEvent({ side: 'away', type: 'sinBin', playerNumber })

@@ -7,9 +7,6 @@ import { COLORS, Icon, joinFacts, Label } from '../../components'
 import { selectMatch } from '../../redux'
 import { useLiveReadings } from './LiveReadings'
 
-/** The round edge leaves room for two lines under the score. */
-const MAX_LINE_COUNT = 2
-
 export function PlayerCount({ side, color }) {
   const { t } = useI18n()
   const { playerCount, isReduced } = useLiveReadings().teamStatuses[side]
@@ -51,32 +48,34 @@ function MinimumWarning({ side }) {
   )
 }
 
-/** The warning for too few players and the sin bins that end first. The event list has all. */
+/**
+ * The sin bin that ends first, and the number of others, which the event list shows in full. Under
+ * the warning for too few players, the round edge leaves room for the time alone.
+ */
+function SinBinLines({ sinBins: [firstSinBin, ...otherSinBins], isTimeOnly, color }) {
+  const clock = formatClock(firstSinBin.remainingSec)
+  return (
+    <>
+      <Label isFigure size={13} color={color} style={styles.line}>
+        {isTimeOnly ? clock : joinFacts(firstSinBin.playerNumber, clock)}
+      </Label>
+      {!isTimeOnly && otherSinBins.length > 0 && (
+        <Label isFigure size={13} color={color} style={styles.line}>
+          {`+${otherSinBins.length}`}
+        </Label>
+      )}
+    </>
+  )
+}
+
 export function StatusLines({ side, color, style }) {
   const { isBelowMinimum, sinBins } = useLiveReadings().teamStatuses[side]
-  const lineCount = MAX_LINE_COUNT - (isBelowMinimum ? 1 : 0)
-  const shownCount = sinBins.length > lineCount ? 1 : lineCount
-  const lines = sinBins
-    .slice(0, shownCount)
-    .map(({ playerNumber, remainingSec }) => joinFacts(playerNumber, formatClock(remainingSec)))
-  if (sinBins.length > lineCount && lineCount > 1) lines.push(`+${sinBins.length - shownCount}`)
-
   return (
     <>
       {isBelowMinimum && <MinimumWarning side={side} />}
-      {lines.length > 0 && (
+      {sinBins.length > 0 && (
         <View testID={`watch-sin-bins-${side}`} style={style}>
-          {lines.map((line, index) => (
-            <Label
-              key={index}
-              isFigure
-              size={index === 0 && !isBelowMinimum ? 14 : 12}
-              color={color}
-              style={styles.line}
-            >
-              {line}
-            </Label>
-          ))}
+          <SinBinLines sinBins={sinBins} isTimeOnly={isBelowMinimum} color={color} />
         </View>
       )}
     </>
@@ -93,5 +92,5 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     backgroundColor: COLORS.background,
   },
-  line: { lineHeight: 14 },
+  line: { marginVertical: -1.5 },
 })

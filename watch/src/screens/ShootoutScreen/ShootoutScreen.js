@@ -190,7 +190,7 @@ const styles = StyleSheet.create({
   sideButton: { position: 'absolute', top: 84, marginHorizontal: -4 },
   startButton: { alignSelf: 'flex-start' },
   endButton: { alignSelf: 'flex-end' },
-  nextKick: { maxWidth: 160, marginVertical: 2 },
+  nextKick: { maxWidth: 168, marginTop: 2, marginBottom: 4 },
   kicker: {
     height: 48,
     flexDirection: 'row',
