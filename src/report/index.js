@@ -1,0 +1,3 @@
+export * from './createReportHtml'
+export * from './findIncompleteCards'
+export * from './page'

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple, Icon, useTheme } from 'react-native-paper'
+
+import { InlineNotice } from '../../components'
+import { EventIcon } from '../../components/EventIcon'
+import { getTeamName } from '../../components/matchText'
+import { useI18n } from '../../i18n'
+import { formatEventMinute } from '../../match'
+import { findIncompleteCards } from '../../report'
+import { MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
+
+// Keeps the form in view after a match with many cards.
+const COLLAPSED_ROW_COUNT = 3
+
+function describeCard(event, preset, t) {
+  const time =
+    event.matchPhase === 'play'
+      ? formatEventMinute(event, preset)
+      : t(`matchDetail.events.phases.${event.matchPhase}`)
+  const number = event.playerNumber
+  const person = event.playerName || (number && t('matchDetail.events.playerNumber', { number }))
+  return [time, person, getTeamName(preset, event.side, t)].filter(Boolean).join(' · ')
+}
+
+function CardRow({ match, event, missingDetail }) {
+  const { t, isRightToLeft } = useI18n()
+  const navigation = useNavigation()
+  const { colors } = useTheme()
+  const styles = useThemedStyles(createStyles)
+  const description = describeCard(event, match.presetSnapshot, t)
+  const instruction = t(`report.incomplete.${missingDetail}`)
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={[t(`common.eventTypes.${event.type}`), description, instruction].join(', ')}
+      style={styles.touchable}
+      testID={`incomplete-card-${event.id}`}
+      onPress={() => navigation.navigate('EventForm', { matchId: match.id, eventId: event.id })}
+    >
+      <View style={styles.row}>
+        <EventIcon type={event.type} />
+        <View style={styles.texts}>
+          <Text variant="bodyLarge">{description}</Text>
+          <Text variant="bodyMedium" style={styles.instruction}>
+            {instruction}
+          </Text>
+        </View>
+        <Icon
+          source={isRightToLeft ? 'chevron-left' : 'chevron-right'}
+          size={24}
+          color={colors.onSurfaceVariant}
+        />
+      </View>
+    </TouchableRipple>
+  )
+}
+
+/** Lists the cards that lack a player or an offence. A row opens the card's form. */
+export function IncompleteCards({ match }) {
+  const { t } = useI18n()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const cards = findIncompleteCards(match)
+  if (cards.length === 0) return null
+
+  const visibleCards = isExpanded ? cards : cards.slice(0, COLLAPSED_ROW_COUNT)
+  const expandAction = { label: t('report.incomplete.showAll'), onPress: () => setIsExpanded(true) }
+  return (
+    <InlineNotice
+      tone="warning"
+      message={t('report.incomplete.title', { count: cards.length })}
+      action={visibleCards.length < cards.length && expandAction}
+    >
+      {visibleCards.map((card) => (
+        <CardRow key={card.event.id} match={match} {...card} />
+      ))}
+    </InlineNotice>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    touchable: { marginTop: 8, borderRadius: 12, backgroundColor: colors.surface },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      minHeight: MIN_TOUCH_SIZE,
+      paddingHorizontal: 12,
+      paddingVertical: 8,
+    },
+    texts: { flex: 1, alignItems: 'flex-start' },
+    instruction: { color: colors.onSurfaceVariant },
+  })
