@@ -1,8 +1,7 @@
-import { screen, within } from '@testing-library/react-native'
+import { act, screen, within } from '@testing-library/react-native'
 
 import { buildPreset } from '../matchBuilders'
 import { enterText, openPresetList, pressElement, pressLabel } from '../presetActions'
-import { advanceTime } from '../renderApps'
 
 const devices = ['phone', 'watch']
 
@@ -40,12 +39,11 @@ test('the watch draws both colours of both kits', async () => {
 
 test('a preset saved while the watch is out of reach arrives on reconnection', async () => {
   const { environment, watch } = await openPresetList({ devices })
-  environment.connection.setConnected(false)
+  await act(async () => environment.connection.setConnected(false))
   await pressLabel('New preset')
   await enterText('Preset name', 'County Cup')
   await pressLabel('Save')
-  environment.connection.setConnected(true)
-  await advanceTime(0)
+  await act(async () => environment.connection.setConnected(true))
   expect(watch.getByText('County Cup')).toBeOnTheScreen()
 })
 

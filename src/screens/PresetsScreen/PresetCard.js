@@ -57,7 +57,7 @@ export function PresetCard({ preset, onPress, onOpenMenu }) {
               <Kit colors={preset.awayColors} size={36} />
             </View>
             <View style={styles.titles}>
-              <Text variant="titleMedium" numberOfLines={2}>
+              <Text variant="titleMedium" numberOfLines={3}>
                 {preset.name}
               </Text>
               <Text variant="bodyMedium" numberOfLines={2} style={styles.teams}>

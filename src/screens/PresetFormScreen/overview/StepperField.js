@@ -7,7 +7,7 @@ import { RANGES } from '../../../schemas'
 import { FIGURE_FONT, MIN_TOUCH_SIZE, SCREEN_PADDING, useThemedStyles } from '../../../theme'
 import { parseIntegerInput } from './parseIntegerInput'
 
-const MAX_FIGURE_SCALE = 1.4
+const MAX_FIGURE_SCALE = 1.3
 
 /**
  * An integer field of the draft, within RANGES[name]. It can be stepped or typed. `onChange`

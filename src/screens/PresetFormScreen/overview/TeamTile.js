@@ -31,7 +31,12 @@ export function TeamTile({ side, onPress }) {
     >
       <View style={styles.content}>
         <Kit colors={kitColors} size={60} />
-        <Text variant="titleMedium" numberOfLines={2} style={styles.name}>
+        <Text
+          variant="titleMedium"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.name}
+        >
           {name.trim() || t(`common.sides.${side}`)}
         </Text>
         <View style={styles.link}>

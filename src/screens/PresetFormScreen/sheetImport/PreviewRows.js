@@ -10,15 +10,17 @@ export function ErrorRow({ error: { lineNumber, text, code, number } }) {
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
   return (
-    <View accessible style={[styles.row, styles.errorRow]}>
-      <Icon source="alert-circle-outline" size={20} color={colors.error} />
-      <View style={styles.texts}>
-        <Text variant="titleSmall" numberOfLines={2} style={styles.source}>
-          {text}
-        </Text>
-        <Text variant="bodyMedium">{t(`squad.import.errors.${code}`, { number })}</Text>
+    <View accessible style={styles.error}>
+      <View style={styles.errorHeader}>
+        <Icon source="alert-circle-outline" size={20} color={colors.error} />
+        <View style={styles.texts}>
+          <Text variant="titleSmall" numberOfLines={2} style={styles.source}>
+            {text}
+          </Text>
+        </View>
+        <Text variant="labelMedium">{t('squad.import.line', { lineNumber })}</Text>
       </View>
-      <Text variant="labelMedium">{t('squad.import.line', { lineNumber })}</Text>
+      <Text variant="bodyMedium">{t(`squad.import.errors.${code}`, { number })}</Text>
     </View>
   )
 }
@@ -71,11 +73,8 @@ const createStyles = (colors) =>
       borderRadius: 12,
       backgroundColor: colors.surface,
     },
-    errorRow: {
-      alignItems: 'flex-start',
-      paddingVertical: 12,
-      backgroundColor: colors.errorContainer,
-    },
+    error: { gap: 4, padding: 12, borderRadius: 12, backgroundColor: colors.errorContainer },
+    errorHeader: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     texts: { flex: 1, alignItems: 'flex-start' },
     source: { maxWidth: '100%' },
     secondary: { color: colors.onSurfaceVariant },
