@@ -1,3 +1,4 @@
+import { createWatchDriver } from '../../../test/e2e/watchDriver'
 import {
   buildEvent,
   buildKicks,
@@ -132,14 +133,15 @@ function setFileFaults(faults) {
     )
 }
 
-async function finishQuickMatchOnWatch({ watch, longPress }) {
-  await watch.getByTestId('watch-quick-match').click()
-  await longPress(watch.getByTestId('watch-kickoff'))
-  for (const isLastPeriod of [false, true]) {
-    await watch.getByTestId('watch-open-controls').click()
-    await longPress(watch.getByTestId('watch-end-period'))
-    await longPress(watch.getByTestId(isLastPeriod ? 'watch-finish' : 'watch-start-period'))
-  }
+async function receiveQuickMatch(preview) {
+  const { tap, hold, endPeriod } = createWatchDriver(preview)
+  await tap('quick-match', 'crown-hint-done')
+  await hold('kickoff')
+  await endPeriod()
+  await hold('start-period')
+  await endPeriod()
+  await hold('finish')
+  await getElement(preview, 'arrived-match').waitFor()
 }
 
 function createScene(name, setup, ...steps) {
@@ -158,8 +160,10 @@ const openMatchForm = tapTestId('edit-match')
 
 export const scenes = [
   createScene('list', MATCHES),
-  createScene('list-arrived', MATCHES, finishQuickMatchOnWatch, (preview) =>
-    getElement(preview, 'arrived-match').waitFor(),
+  createScene(
+    'list-arrived',
+    { ...MATCHES, permissions: { heartRate: 'granted', location: 'granted' } },
+    receiveQuickMatch,
   ),
   createScene('list-longest', { matches: [LONGEST_MATCH] }),
   createScene('list-free', FREE_MATCHES),

@@ -132,4 +132,4 @@ export function EventFields({ form, match, event }) {
   )
 }
 
-const styles = StyleSheet.create({ teamTile: { flexBasis: '40%' } })
+const styles = StyleSheet.create({ teamTile: { minWidth: '48%' } })

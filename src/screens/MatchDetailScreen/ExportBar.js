@@ -44,4 +44,7 @@ export function ExportBar({ matchId }) {
   )
 }
 
-const styles = StyleSheet.create({ primaryButton: { flexGrow: 4 }, button: { flexGrow: 1 } })
+const styles = StyleSheet.create({
+  primaryButton: { flexGrow: 4, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
+})

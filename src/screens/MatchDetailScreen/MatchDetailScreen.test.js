@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { buildEvent, buildKicks, buildMatch } from '../../../test/matchBuilders'
 import { launchPhone, longPressTestId, tapLabel, tapTestId } from '../../../test/phoneActions'
@@ -83,6 +83,16 @@ test('opens the match when a retry succeeds', async () => {
   await tapLabel('Try again')
 
   expect(screen.getByTestId('match-score')).toHaveTextContent('1–0')
+})
+
+test('locks an open earlier match when the subscription lapses', async () => {
+  const earlierMatch = buildMatch({ id: 'match-2', startedAt: '2026-12-19T14:00:00.000Z' })
+  const { environment } = await launchPhone({ matches: [buildMatch(), earlierMatch] })
+  await tapTestId('match-match-2')
+
+  await act(async () => environment.phone.billing.setSubscription('expired'))
+
+  expect(screen.queryByTestId('match-score')).toBeNull()
 })
 
 describe('free user', () => {

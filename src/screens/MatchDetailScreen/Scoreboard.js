@@ -84,5 +84,5 @@ const createStyles = (colors) =>
     result: { alignItems: 'center', minWidth: '28%', maxWidth: '44%' },
     text: { maxWidth: '100%', textAlign: 'center', color: colors.onAppBar },
     score: { marginTop: -8, lineHeight: 64, letterSpacing: 2 },
-    caption: { textAlign: 'center', color: colors.onAppBarVariant },
+    caption: { maxWidth: '100%', textAlign: 'center', color: colors.onAppBarVariant },
   })

@@ -82,5 +82,5 @@ export function ShootoutSection({ control, preset }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 })

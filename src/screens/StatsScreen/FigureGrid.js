@@ -20,6 +20,6 @@ export function FigureGrid({ figures }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 0, width: '48%' },
+  half: { flexGrow: 0, minWidth: '48%' },
   third: { flexGrow: 0, minWidth: '31%' },
 })

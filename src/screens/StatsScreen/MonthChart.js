@@ -53,7 +53,7 @@ export function MonthChart({ seasonMonths, currentMonth }) {
               ]}
             />
             <View style={[styles.labelArea, { width: `${120 * labelInterval}%` }]}>
-              {index % labelInterval === 0 && (
+              {(months.length - 1 - index) % labelInterval === 0 && (
                 <Text
                   variant="bodySmall"
                   numberOfLines={1}
@@ -81,5 +81,5 @@ const createStyles = (colors) =>
     currentBar: { backgroundColor: colors.primary },
     emptyBar: { backgroundColor: colors.chartTrack },
     labelArea: { height: 24, justifyContent: 'flex-end' },
-    label: { textAlign: 'center', color: colors.onSurfaceVariant },
+    label: { fontSize: 12, textAlign: 'center', color: colors.onSurfaceVariant },
   })

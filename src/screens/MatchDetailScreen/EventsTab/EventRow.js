@@ -22,7 +22,7 @@ export function EventRow({ row, preset, isSingleColumn, onPress, onLongPress }) 
   const caption = [detail, isSingleColumn && teamName].filter(Boolean).join(' · ')
   const isAtStart = side === 'home' && !isSingleColumn
   const spokenParts = new Set([time, teamName, t(`common.eventTypes.${event.type}`), title, detail])
-  const textStyle = isAtStart && styles.textBeforeMinute
+  const textStyle = [styles.text, isAtStart && styles.textBeforeMinute]
 
   return (
     <TouchableRipple
@@ -74,12 +74,14 @@ const createStyles = (colors) =>
     minute: {
       alignItems: 'center',
       minWidth: 52,
+      maxWidth: '30%',
       paddingHorizontal: 4,
       borderRadius: 20,
       backgroundColor: colors.surfaceVariant,
     },
-    minuteText: { fontSize: 17 },
+    minuteText: { fontSize: 17, textAlign: 'center' },
     texts: { flex: 1, alignItems: 'flex-start' },
+    text: { maxWidth: '100%' },
     textsBeforeMinute: { alignItems: 'flex-end' },
     // React Native mirrors textAlign in a right-to-left layout and has no 'end' value.
     textBeforeMinute: { textAlign: 'right' },
