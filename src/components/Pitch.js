@@ -24,7 +24,7 @@ const STRIPES_PATH = Array.from(
 /** The SVG transform that turns pitch coordinates through 180°, which swaps the ends. */
 export const SWAP_ENDS_TRANSFORM = `rotate(180 ${LENGTH_M / 2} ${WIDTH_M / 2})`
 
-export function getPitchHeight(width) {
+function getPitchHeight(width) {
   return (width * VIEW_BOX.height) / VIEW_BOX.width
 }
 

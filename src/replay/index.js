@@ -1,0 +1,4 @@
+export { getReplayFrame } from './frame'
+export { getKickoffPlayers } from './players'
+export { createReplayScript, replayScriptSchema } from './script'
+export { createTimeline } from './timeline'

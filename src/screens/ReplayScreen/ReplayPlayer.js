@@ -1,0 +1,81 @@
+import { useEffect, useMemo } from 'react'
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useLayoutSize } from '../../components'
+import { useI18n } from '../../i18n'
+import { createTimeline, getReplayFrame } from '../../replay'
+import { SCREEN_PADDING, useThemedStyles } from '../../theme'
+import { Caption } from './Caption'
+import { getCaption } from './captions'
+import { PlaybackControls } from './PlaybackControls'
+import { ReplayPitch } from './ReplayPitch'
+import { Scoreboard } from './Scoreboard'
+import { GoalList, ShootoutTally } from './TeamTallies'
+import { usePlayback } from './usePlayback'
+
+function useAnnouncement(text) {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text)
+  }, [text])
+}
+
+export function ReplayPlayer({ script, expiresAt }) {
+  const { t, format } = useI18n()
+  const styles = useThemedStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  const isMotionReduced = useReducedMotion()
+  const [{ width }, onLayout] = useLayoutSize()
+  const timeline = useMemo(() => createTimeline(script), [script])
+  const playback = usePlayback(timeline.durationMs, { startsPlaying: !isMotionReduced })
+  // Memoized, because formatting dates on every animation frame is slow.
+  const expiryText = useMemo(() => {
+    const day = format.date(expiresAt, 'weekdayAndDay')
+    return t('replay.availableUntil', { day, time: format.date(expiresAt, 'time') })
+  }, [expiresAt, format, t])
+
+  const { preset, isScoreRecorded } = script
+  const frame = getReplayFrame(timeline, playback.timeMs, { isMotionReduced })
+  const caption = getCaption(frame, script, t)
+  const score = isScoreRecorded ? format.score(frame.score.home, frame.score.away) : null
+  const isAnnounced = !caption.isClock && !playback.isScrubbing
+  useAnnouncement(
+    isAnnounced && [caption.headline, caption.detail, score].filter(Boolean).join(', '),
+  )
+
+  return (
+    <View style={styles.player}>
+      <ScrollView contentContainerStyle={styles.stage}>
+        <Scoreboard script={script} scoreText={score ?? t('matchDetail.header.versus')} />
+        <View onLayout={onLayout}>
+          {width > 0 && <ReplayPitch frame={frame} preset={preset} width={width} />}
+        </View>
+        <Caption caption={caption} preset={preset} outcomeFraction={frame.outcomeFraction} />
+        {frame.kicks.length > 0 && <ShootoutTally kicks={frame.kicks} preset={preset} />}
+        <GoalList goalScenes={frame.goalScenes} preset={preset} />
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
+        <PlaybackControls timeline={timeline} playback={playback} />
+        <Text variant="bodySmall" maxFontSizeMultiplier={1.5} style={styles.expiry}>
+          {expiryText}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    player: { flex: 1, backgroundColor: colors.hero },
+    stage: { gap: 12, padding: SCREEN_PADDING },
+    footer: {
+      gap: 8,
+      paddingTop: 12,
+      paddingHorizontal: SCREEN_PADDING,
+      borderTopWidth: 1,
+      borderTopColor: colors.turf,
+    },
+    expiry: { color: colors.onHeroVariant, textAlign: 'center' },
+  })
