@@ -75,6 +75,29 @@ export const NORMAL_MATCH = buildReportMatch({
   ],
 })
 
+/** NORMAL_MATCH with 12 more events: 6 goals, 8 cards and 10 substitutions in all. */
+export const BUSY_MATCH = {
+  ...NORMAL_MATCH,
+  awayScore: 3,
+  events: [
+    ...NORMAL_MATCH.events,
+    ...[50, 70].map((minute) => buildPlayerEvent(minute, 'away', 6)),
+    ...[
+      ['home', 4],
+      ['home', 11],
+      ['away', 3],
+      ['away', 6],
+    ].map(([side, number]) =>
+      buildPlayerEvent(65, side, number, { type: 'yellow', offence: 'persistentOffences' }),
+    ),
+    ...['home', 'away'].flatMap((side) =>
+      [17, 18, 19].map((playerInNumber) =>
+        buildPlayerEvent(85, side, playerInNumber + 3, { type: 'sub', playerInNumber }),
+      ),
+    ),
+  ],
+}
+
 export const SHOOTOUT_MATCH = buildReportMatch({
   periods: [0, 1, 2, 3].map((index) => buildPeriod(index)),
   events: [

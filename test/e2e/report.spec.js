@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test'
 
 import {
   ABANDONED_MATCH,
+  BUSY_MATCH,
   GOALLESS_MATCH,
   LONGEST_MATCH,
   NORMAL_MATCH,
@@ -64,6 +65,7 @@ test('the PDF is A4', async () => {
 for (const [name, match] of Object.entries({
   'a goalless match': GOALLESS_MATCH,
   'a normal match': NORMAL_MATCH,
+  'a match of 24 events': BUSY_MATCH,
   'a shoot-out': SHOOTOUT_MATCH,
   'an abandoned match': ABANDONED_MATCH,
 })) {

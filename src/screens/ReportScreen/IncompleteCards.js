@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Text, TouchableRipple, Icon, useTheme } from 'react-native-paper'
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { InlineNotice } from '../../components'
 import { EventIcon } from '../../components/EventIcon'
@@ -21,7 +21,7 @@ function describeCard(event, preset, t) {
       : t(`matchDetail.events.phases.${event.matchPhase}`)
   const number = event.playerNumber
   const person = event.playerName || (number && t('matchDetail.events.playerNumber', { number }))
-  return [time, person, getTeamName(preset, event.side, t)].filter(Boolean).join(' · ')
+  return { time, title: [person, getTeamName(preset, event.side, t)].filter(Boolean).join(' · ') }
 }
 
 function CardRow({ match, event, missingDetail }) {
@@ -29,21 +29,26 @@ function CardRow({ match, event, missingDetail }) {
   const navigation = useNavigation()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
-  const description = describeCard(event, match.presetSnapshot, t)
+  const { time, title } = describeCard(event, match.presetSnapshot, t)
   const instruction = t(`report.incomplete.${missingDetail}`)
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={[t(`common.eventTypes.${event.type}`), description, instruction].join(', ')}
+      aria-label={[t(`common.eventTypes.${event.type}`), time, title, instruction].join(', ')}
       style={styles.touchable}
       testID={`incomplete-card-${event.id}`}
       onPress={() => navigation.navigate('EventForm', { matchId: match.id, eventId: event.id })}
     >
       <View style={styles.row}>
-        <EventIcon type={event.type} />
+        <View style={styles.marker}>
+          <EventIcon type={event.type} size={20} />
+          <Text variant="labelMedium">{time}</Text>
+        </View>
         <View style={styles.texts}>
-          <Text variant="bodyLarge">{description}</Text>
+          <Text variant="bodyLarge" numberOfLines={2}>
+            {title}
+          </Text>
           <Text variant="bodyMedium" style={styles.instruction}>
             {instruction}
           </Text>
@@ -86,11 +91,12 @@ const createStyles = (colors) =>
     row: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 12,
+      gap: 8,
       minHeight: MIN_TOUCH_SIZE,
-      paddingHorizontal: 12,
+      paddingHorizontal: 8,
       paddingVertical: 8,
     },
+    marker: { alignItems: 'center', gap: 2, minWidth: 32 },
     texts: { flex: 1, alignItems: 'flex-start' },
-    instruction: { color: colors.onSurfaceVariant },
+    instruction: { color: colors.primary },
   })

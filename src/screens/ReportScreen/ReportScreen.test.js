@@ -124,7 +124,7 @@ describe('a card without an offence', () => {
     await openReport({ events: [CARD_WITHOUT_OFFENCE] })
 
     expect(
-      screen.getByLabelText('Caution, 11′ · No. 7 · Riverside, Add the offence'),
+      screen.getByLabelText('Caution, 11′, No. 7 · Riverside, Add the offence'),
     ).toBeOnTheScreen()
   })
 
