@@ -67,9 +67,9 @@ test('a cup tie goes from the kickoff to sudden death and arrives on the phone',
   await test.step('transfer', async () => {
     await expect(get('summary-shootout')).toHaveText('6–5 on penalties')
     await expect(get('transfer-status')).toHaveText('Saved on your phone')
-    const matchCard = preview.phone.getByTestId(/^match-/).first()
-    await expect(matchCard).toContainText('Riverside')
-    await expect(matchCard).toContainText('6–5')
+    await expect(preview.phone.getByTestId('match-list')).toContainText(
+      /Riverside\s*1 \(6\)\s*Oakfield\s*1 \(5\)/,
+    )
     await tap('summary-done')
     await expect(get('start-screen')).toBeVisible()
   })

@@ -42,7 +42,7 @@ export function BottomHoldButton({ label, tone = 'primary', onHold, testID }) {
   const fillColor = TONES[tone].foreground === COLORS.onBright ? COLORS.text : COLORS.dangerSurface
   const { isHolding, holdProps } = useHoldPress({ hint: label, onHold, hasOwnProgress: true })
   return (
-    <BottomButton testID={testID} label={label} tone={tone} {...holdProps}>
+    <BottomButton testID={testID} label={label} tone={tone} hasOwnPressEffect {...holdProps}>
       {isHolding && <HoldFill color={fillColor} />}
     </BottomButton>
   )

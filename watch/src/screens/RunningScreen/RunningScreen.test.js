@@ -43,6 +43,14 @@ describe('the long press', () => {
     expect(getWatchElement('status-line')).toHaveTextContent(/^Paused/)
   })
 
+  test('pauses on release when Pressable dropped it because the finger drifted', async () => {
+    await act(async () => fireEvent(getWatchElement('pause'), 'pressIn'))
+    await advanceTime(900)
+    await act(async () => fireEvent(getWatchElement('pause'), 'pressOut'))
+    await tapWatch('pause')
+    expect(getWatchElement('status-line')).toHaveTextContent(/^Paused/)
+  })
+
   test('is available as an accessibility action', async () => {
     const event = { nativeEvent: { actionName: 'longpress' } }
     await act(async () => fireEvent(getWatchElement('pause'), 'accessibilityAction', event))

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -7,10 +8,8 @@ import { COLORS, Icon, joinFacts, Label } from '../../components'
 import { selectMatch } from '../../redux'
 import { useLiveReadings } from './LiveReadings'
 
-export function PlayerCount({ side, color }) {
+const CountFigure = memo(function CountFigure({ side, color, playerCount }) {
   const { t } = useI18n()
-  const { playerCount, isReduced } = useLiveReadings().teamStatuses[side]
-  if (!isReduced) return null
   return (
     <View style={styles.count}>
       <Icon name="account" size={12} color={color} />
@@ -25,9 +24,14 @@ export function PlayerCount({ side, color }) {
       </Label>
     </View>
   )
+})
+
+export function PlayerCount({ side, color }) {
+  const { playerCount, isReduced } = useLiveReadings().teamStatuses[side]
+  return isReduced && <CountFigure side={side} color={color} playerCount={playerCount} />
 }
 
-function MinimumWarning({ side }) {
+const MinimumWarning = memo(function MinimumWarning({ side }) {
   const { t } = useI18n()
   const minimum = useSelector(selectMatch).presetSnapshot.minPlayers
   return (
@@ -46,7 +50,7 @@ function MinimumWarning({ side }) {
       </Label>
     </View>
   )
-}
+})
 
 /**
  * The sin bin that ends first, and the number of others, which the event list shows in full. Under
