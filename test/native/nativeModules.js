@@ -78,7 +78,8 @@ export function createWearDeviceModule() {
 }
 
 export function createWorkoutRecorderModule() {
-  const getPermissions = async () => ({ heartRate: 'denied', location: 'denied' })
+  const blocked = { status: 'denied', canAskAgain: false }
+  const getPermissions = async () => ({ heartRate: blocked, location: blocked })
   return createNativeModule({
     getPermissions,
     requestPermissions: getPermissions,
