@@ -1,3 +1,4 @@
 import en from './en'
+import es from './es'
 
-export const translations = { en }
+export const translations = { es, en }
