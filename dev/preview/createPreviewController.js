@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native'
+
 import { createEmitter } from '../createEmitter'
 import { createFakeEnvironment } from '../createFakeEnvironment'
 import { createSampleSeason } from '../sampleSeason'
@@ -109,6 +111,11 @@ export function createPreviewController() {
       return restartPhone(() =>
         seedPhone(environment, createSampleSeason(environment.clock.getWallMs())),
       )
+    },
+
+    /** In a browser the font scale is always 1. This changes only the value that layouts read. */
+    setFontScale(fontScale) {
+      PixelRatio.getFontScale = () => fontScale
     },
 
     setWatchScreen(watchSize, isWatchRound) {

@@ -84,6 +84,7 @@ for (const device of ['phone', 'watch']) {
       const session = await page.context().newCDPSession(page)
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS })
       const preview = await openPreview(page, language)
+      await page.evaluate((scale) => globalThis.previewController.setFontScale(scale), fontScale)
       const images = []
       const failures = []
       for (const scene of scenes) {
