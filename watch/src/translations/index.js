@@ -1,4 +1,5 @@
 import en from './en'
 import es from './es'
+import nl from './nl'
 
-export const translations = { es, en }
+export const translations = { es, en, nl }
