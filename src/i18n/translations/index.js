@@ -1,5 +1,6 @@
 import en from './en'
 import es from './es'
 import nl from './nl'
+import de from './de'
 
-export const translations = { es, en, nl }
+export const translations = { es, en, nl, de }
