@@ -3,16 +3,14 @@ import * as z from 'zod/mini'
 import { getScoringSide, getWinner, sortEvents } from '../match'
 import {
   countSchema,
-  createRangeSchema,
   dateTimeSchema,
   nameSchema,
   playerNumberSchema,
-  RANGES,
+  presetSnapshotSchema,
   sideSchema,
   titleSchema,
 } from '../schemas'
 
-const colorsSchema = z.array(z.string().check(z.regex(/^#[0-9a-f]{6}$/i))).check(z.minLength(1))
 const timeFields = { periodIndex: countSchema, clockSec: countSchema }
 
 const goalSchema = z.object({
@@ -35,15 +33,15 @@ export const replayScriptSchema = z.object({
   matchRevision: countSchema,
   startedAt: dateTimeSchema,
   competition: titleSchema,
-  preset: z.object({
-    periods: z.literal([2, 4]),
-    periodMin: countSchema,
-    etPeriodMin: countSchema,
-    teamSize: createRangeSchema(RANGES.teamSize),
-    homeName: nameSchema,
-    awayName: nameSchema,
-    homeColors: colorsSchema,
-    awayColors: colorsSchema,
+  preset: z.pick(presetSnapshotSchema, {
+    periods: true,
+    periodMin: true,
+    etPeriodMin: true,
+    teamSize: true,
+    homeName: true,
+    awayName: true,
+    homeColors: true,
+    awayColors: true,
   }),
   isScoreRecorded: z.boolean(),
   periodDurationsSec: z.array(countSchema).check(z.minLength(1)),

@@ -42,6 +42,15 @@ test('the shared card is a PNG of 1080 × 1920 pixels', async () => {
   expect(readPngHeader(await shareCard())).toEqual({ signature: 'PNG', width: 1080, height: 1920 })
 })
 
+test('a click in the middle of the scrubber seeks into the match', async () => {
+  const { phone, tapPhone } = preview
+  await phone.getByTestId('open-replay').click()
+  await tapPhone('Pause')
+  await phone.getByTestId('replay-scrubber').click()
+
+  await expect(phone.getByTestId('replay-score')).toHaveText(/^[12]–1$/)
+})
+
 test('the replay plays by itself to the final score', async () => {
   const { phone } = preview
   await phone.getByTestId('open-replay').click()

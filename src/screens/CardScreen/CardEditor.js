@@ -23,7 +23,7 @@ import { CARD_SIZE } from './cardSize'
 import { SocialCard } from './SocialCard'
 import { useCardSharing } from './useCardSharing'
 
-const MIN_PREVIEW_HEIGHT = 300
+const MIN_PREVIEW_HEIGHT = 280
 
 /** Scales the full-size card to the available height, so that its layout is that of the PNG. */
 function CardPreview({ children }) {

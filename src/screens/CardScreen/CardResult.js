@@ -14,7 +14,7 @@ const SHORT_SCORE_PATTERN = /^\D*\d\D\d\D*$/
 function getNameSize({ home, away }) {
   const length = Math.max(home.length, away.length)
   if (length <= SHORT_NAME_LENGTH) return 18
-  return length <= MEDIUM_NAME_LENGTH ? 15 : 12
+  return length <= MEDIUM_NAME_LENGTH ? 15 : 11
 }
 
 function ScorerRows({ rows }) {
@@ -45,7 +45,7 @@ export function CardResult({ content: { teamNames, score, resultNote, scorerRows
         <Kit colors={preset.homeColors} size={scaleLength(68)} />
         <View style={styles.score}>
           {score ? (
-            <CardText size={SHORT_SCORE_PATTERN.test(score) ? 80 : 54} font="figure">
+            <CardText size={SHORT_SCORE_PATTERN.test(score) ? 80 : 52} font="figure">
               {score}
             </CardText>
           ) : (
@@ -62,7 +62,7 @@ export function CardResult({ content: { teamNames, score, resultNote, scorerRows
             key={side}
             size={getNameSize(teamNames)}
             font="semiBold"
-            numberOfLines={3}
+            numberOfLines={4}
             style={styles.column}
           >
             {teamNames[side]}

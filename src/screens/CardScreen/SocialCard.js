@@ -13,6 +13,8 @@ import { CardText } from './CardText'
 
 const APP_NAME = 'Refdial'
 const SHORT_TITLE_LENGTH = 28
+const SHORT_SUBTITLE_LENGTH = 42
+const SHORT_FIGURE_LENGTH = 7
 // The card is the same picture in the light and dark themes.
 const GRADIENT_COLORS = [lightTheme.colors.hero, lightTheme.colors.appBar]
 
@@ -47,7 +49,11 @@ function Heading({ competition, dateAndVenue }) {
       >
         {competition.toLocaleUpperCase(language)}
       </CardText>
-      <CardText size={14} color="onHeroVariant">
+      <CardText
+        size={dateAndVenue.length <= SHORT_SUBTITLE_LENGTH ? 14 : 11}
+        color="onHeroVariant"
+        numberOfLines={2}
+      >
         {dateAndVenue}
       </CardText>
     </View>
@@ -79,7 +85,7 @@ export function SocialCard({ content, preset, heatmap }) {
       <View style={styles.figures}>
         {content.figures.map(({ label, value }) => (
           <View key={label} style={styles.figure}>
-            <CardText size={value.length > 7 ? 26 : 32} font="figure">
+            <CardText size={value.length <= SHORT_FIGURE_LENGTH ? 32 : 26} font="figure">
               {value}
             </CardText>
             <CardText size={13} color="onHeroVariant" numberOfLines={2}>

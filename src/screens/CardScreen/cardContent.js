@@ -9,7 +9,7 @@ import {
 } from '../../match'
 
 const MAX_SCORER_ROWS = 4
-const MAX_MINUTES_PER_ROW = 3
+const MAX_MINUTES_PER_ROW = 2
 const FIGURE_COUNT = 3
 
 /** Returns the goals in one group per scorer. A goal without a player is a group of its own. */
@@ -25,9 +25,7 @@ function groupByScorer(goals) {
 
 function createScorerRow(goals, preset, t) {
   const minutes = goals.map((goal) => formatGoalMinute(goal, preset, t))
-  // One row has space for a name and three plain minutes, or fewer with a "(pen)".
-  const hasSuffix = goals.some(({ isPenalty, isOwnGoal }) => isPenalty || isOwnGoal)
-  const fitsRow = goals.length <= MAX_MINUTES_PER_ROW - Number(hasSuffix)
+  const fitsRow = goals.length <= MAX_MINUTES_PER_ROW
   return {
     name: getScorerName(goals[0], t),
     detail: fitsRow ? minutes.join(', ') : `×${goals.length}`,

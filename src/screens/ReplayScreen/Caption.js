@@ -22,7 +22,7 @@ export function Caption({ caption: { headline, detail, side }, preset, outcomeFr
         {headline}
       </Text>
       {detail && (
-        <Text variant="titleMedium" style={[styles.detail, textStyle]}>
+        <Text variant="titleMedium" numberOfLines={2} style={[styles.detail, textStyle]}>
           {detail}
         </Text>
       )}

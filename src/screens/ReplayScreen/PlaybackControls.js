@@ -60,24 +60,28 @@ export function PlaybackControls({ timeline, playback }) {
         onPress={playback.togglePlayback}
       />
       <View style={styles.scrubber} onLayout={onLayout}>
-        <View style={styles.marks}>
-          {width > 0 && <GoalMarks timeline={timeline} width={width} />}
-        </View>
-        <Slider
-          accessibilityLabel={t('replay.position')}
-          maximumValue={timeline.durationMs}
-          step={SEEK_STEP_MS}
-          value={playback.timeMs}
-          tapToSeek
-          minimumTrackTintColor={colors.heroAccent}
-          maximumTrackTintColor={colors.kitOutline}
-          thumbTintColor={colors.heroAccent}
-          style={styles.slider}
-          testID="replay-scrubber"
-          onSlidingStart={() => playback.setIsScrubbing(true)}
-          onValueChange={playback.seek}
-          onSlidingComplete={() => playback.setIsScrubbing(false)}
-        />
+        {width > 0 && (
+          <>
+            <View style={styles.marks}>
+              <GoalMarks timeline={timeline} width={width} />
+            </View>
+            <Slider
+              accessibilityLabel={t('replay.position')}
+              maximumValue={timeline.durationMs}
+              step={SEEK_STEP_MS}
+              value={playback.timeMs}
+              tapToSeek
+              minimumTrackTintColor={colors.heroAccent}
+              maximumTrackTintColor={colors.kitOutline}
+              thumbTintColor={colors.heroAccent}
+              style={styles.slider}
+              testID="replay-scrubber"
+              onSlidingStart={() => playback.setIsScrubbing(true)}
+              onValueChange={playback.seek}
+              onSlidingComplete={() => playback.setIsScrubbing(false)}
+            />
+          </>
+        )}
       </View>
     </View>
   )

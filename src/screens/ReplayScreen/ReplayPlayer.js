@@ -47,20 +47,22 @@ export function ReplayPlayer({ script, expiresAt }) {
 
   return (
     <View style={styles.player}>
-      <ScrollView contentContainerStyle={styles.stage}>
-        <Scoreboard script={script} scoreText={score ?? t('matchDetail.header.versus')} />
-        <View onLayout={onLayout}>
-          {width > 0 && <ReplayPitch frame={frame} preset={preset} width={width} />}
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.stage}>
+          <Scoreboard script={script} scoreText={score ?? t('matchDetail.header.versus')} />
+          <View onLayout={onLayout}>
+            {width > 0 && <ReplayPitch frame={frame} preset={preset} width={width} />}
+          </View>
+          <Caption caption={caption} preset={preset} outcomeFraction={frame.outcomeFraction} />
+          {script.kicks.length > 0 && <ShootoutTally kicks={frame.kicks} preset={preset} />}
+          <GoalList script={script} visibleCount={frame.goalScenes.length} />
         </View>
-        <Caption caption={caption} preset={preset} outcomeFraction={frame.outcomeFraction} />
-        {frame.kicks.length > 0 && <ShootoutTally kicks={frame.kicks} preset={preset} />}
-        <GoalList goalScenes={frame.goalScenes} preset={preset} />
+        <Text variant="bodySmall" style={styles.expiry}>
+          {expiryText}
+        </Text>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
         <PlaybackControls timeline={timeline} playback={playback} />
-        <Text variant="bodySmall" maxFontSizeMultiplier={1.5} style={styles.expiry}>
-          {expiryText}
-        </Text>
       </View>
     </View>
   )
@@ -69,9 +71,9 @@ export function ReplayPlayer({ script, expiresAt }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     player: { flex: 1, backgroundColor: colors.hero },
-    stage: { gap: 12, padding: SCREEN_PADDING },
+    content: { flexGrow: 1, gap: 12, padding: SCREEN_PADDING },
+    stage: { flexGrow: 1, justifyContent: 'center', gap: 12 },
     footer: {
-      gap: 8,
       paddingTop: 12,
       paddingHorizontal: SCREEN_PADDING,
       borderTopWidth: 1,

@@ -16,6 +16,7 @@ const REPLAY_PATH = 'replays/match-1.json'
 const GOAL = buildEvent({ clockSec: 60, playerNumber: 9, playerName: 'Okafor' })
 /** The time at which the replay shows GOAL in the net. */
 const GOAL_MS = 3500
+const START_DELAY_MS = 600
 
 beforeEach(() => useReducedMotion.mockReturnValue(false))
 
@@ -25,16 +26,22 @@ async function openMatch(matchOverrides = { events: [GOAL] }) {
   return environment.phone
 }
 
+async function tapReplay() {
+  await tapTestId('open-replay')
+  await applyLayout()
+  await advanceTime(START_DELAY_MS)
+}
+
 async function openReplay(matchOverrides) {
   const services = await openMatch(matchOverrides)
-  await tapTestId('open-replay')
+  await tapReplay()
   return services
 }
 
 async function reopenReplay(whileClosed) {
   await tapLabel('Back')
   await whileClosed()
-  await tapTestId('open-replay')
+  await tapReplay()
 }
 
 function seekTo(timeMs) {
@@ -70,20 +77,19 @@ test('waits for Play under reduced motion', async () => {
 test('scrubbing to a goal shows its minute and scorer', async () => {
   await openReplay()
   seekTo(GOAL_MS)
-  expect(getCaption()).toHaveTextContent('Goal!2′ · Okafor')
+  expect(getCaption()).toHaveTextContent('Goal!Okafor · 2′')
 })
 
 test('announces a goal with the score', async () => {
   await openReplay()
   seekTo(GOAL_MS)
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Goal!, 2′ · Okafor, 1–0',
+    'Goal!, Okafor · 2′, 1–0',
   )
 })
 
 test('the scrubber has a mark for each goal', async () => {
   await openReplay({ events: [GOAL, buildEvent({ side: 'away' })] })
-  await applyLayout()
   expect(screen.getAllByTestId('goal-mark', { includeHiddenElements: true })).toHaveLength(2)
 })
 

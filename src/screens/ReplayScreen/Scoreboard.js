@@ -7,6 +7,7 @@ import { useI18n } from '../../i18n'
 import { useThemedStyles } from '../../theme'
 
 const MAX_FONT_SCALE = 1.3
+const TWO_DIGIT_GOAL_COUNT = 10
 
 /** Memoized, because its parent renders on every animation frame. */
 export const Scoreboard = memo(function Scoreboard({ script, scoreText }) {
@@ -42,9 +43,9 @@ export const Scoreboard = memo(function Scoreboard({ script, scoreText }) {
       <View style={styles.row}>
         {renderTeam('home')}
         <Text
-          variant="displayLarge"
+          variant={script.goals.length < TWO_DIGIT_GOAL_COUNT ? 'displayLarge' : 'displayMedium'}
           maxFontSizeMultiplier={1}
-          style={styles.text}
+          style={[styles.text, styles.score]}
           testID="replay-score"
         >
           {scoreText}
@@ -59,7 +60,9 @@ const createStyles = (colors) =>
   StyleSheet.create({
     scoreboard: { gap: 8 },
     heading: { color: colors.onHeroVariant, textAlign: 'center' },
-    row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    row: { flexDirection: 'row', gap: 40 },
+    // Overlaid, so that a long team name can extend under the score.
+    score: { position: 'absolute', top: -10, start: 0, end: 0, lineHeight: 64 },
     team: { flex: 1, alignItems: 'center', gap: 2 },
     text: { color: colors.onHero, textAlign: 'center' },
   })

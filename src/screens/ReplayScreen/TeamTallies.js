@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, useTheme } from 'react-native-paper'
 
@@ -7,12 +8,14 @@ import { getShootoutStatus, SIDES } from '../../match'
 import { useThemedStyles } from '../../theme'
 import { describeGoal } from './captions'
 
-/** The shoot-out so far: each team's kicks on its side of the tally. */
+/** The shoot-out so far: each team's kicks on its side of the tally. Blank before the first kick. */
 export function ShootoutTally({ kicks, preset }) {
   const { t, format } = useI18n()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
   const { homeScore, awayScore } = getShootoutStatus(kicks)
+  const score = format.score(homeScore, awayScore)
+  const isHidden = kicks.length === 0
 
   function renderKicks(side) {
     const sideKicks = kicks.filter((kick) => kick.side === side)
@@ -35,45 +38,61 @@ export function ShootoutTally({ kicks, preset }) {
   }
 
   return (
-    <View style={styles.shootout}>
-      <Text variant="titleSmall" style={styles.tally}>
-        {t('matchDetail.header.penalties', { score: format.score(homeScore, awayScore) })}
+    <View aria-hidden={isHidden} style={[styles.shootout, isHidden && styles.hidden]}>
+      {renderKicks('home')}
+      <Text
+        variant="headlineLarge"
+        aria-label={t('matchDetail.header.penalties', { score })}
+        style={styles.tally}
+      >
+        {score}
       </Text>
-      <View style={styles.row}>
-        {renderKicks('home')}
-        {renderKicks('away')}
-      </View>
+      {renderKicks('away')}
     </View>
   )
 }
 
-/** The goals so far, in a column for each team. */
-export function GoalList({ goalScenes, preset }) {
+/**
+ * The goals in a column for each team. Those after the first `visibleCount` are blank but take
+ * their space, so that the pitch does not move during playback.
+ */
+export const GoalList = memo(function GoalList({ script: { goals, preset }, visibleCount }) {
   const { t } = useI18n()
   const styles = useThemedStyles(createStyles)
+
+  function renderGoal(goal) {
+    const index = goals.indexOf(goal)
+    const isHidden = index >= visibleCount
+    return (
+      <Text
+        key={index}
+        variant="bodyMedium"
+        aria-hidden={isHidden}
+        style={[styles.goal, isHidden && styles.hidden]}
+      >
+        {describeGoal(goal, preset, t)}
+      </Text>
+    )
+  }
+
   return (
     <View style={styles.row}>
       {SIDES.map((side) => (
-        <View key={side} style={styles.goals} testID={`replay-goals-${side}`}>
-          {goalScenes
-            .filter(({ goal }) => goal.scoringSide === side)
-            .map(({ goal, startMs }) => (
-              <Text key={startMs} variant="bodyMedium" style={styles.goal}>
-                {describeGoal(goal, preset, t)}
-              </Text>
-            ))}
+        <View key={side} style={styles.goals}>
+          {goals.filter(({ scoringSide }) => scoringSide === side).map(renderGoal)}
         </View>
       ))}
     </View>
   )
-}
+})
 
 const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: 16 },
-    shootout: { gap: 4 },
+    shootout: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    hidden: { opacity: 0 },
     tally: { color: colors.onHero, textAlign: 'center' },
     kicks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
     goals: { flex: 1, gap: 2 },
-    goal: { color: colors.onHeroVariant, textAlign: 'center' },
+    goal: { color: colors.onHero, textAlign: 'center' },
   })

@@ -11,8 +11,8 @@ function getGoalCaption(goal, preset, t) {
   return {
     headline: goal.isOwnGoal ? t('replay.ownGoal') : goalHeadline,
     detail: joinParts([
-      formatEventMinute(goal, preset),
       getScorerName(goal, t) ?? getTeamName(preset, goal.scoringSide, t),
+      formatEventMinute(goal, preset),
     ]),
     side: goal.scoringSide,
   }
@@ -40,10 +40,7 @@ function getResultCaption(script, t) {
     return { headline: t('matchDetail.events.fullTime'), detail: describeResult(script, t) }
   }
   const minute = formatEventMinute(script.abandonment, script.preset)
-  return {
-    headline: t('matchDetail.header.abandoned'),
-    detail: t('matchDetail.events.abandonedAt', { minute }),
-  }
+  return { headline: t('matchDetail.events.abandonedAt', { minute }) }
 }
 
 /**

@@ -2,15 +2,23 @@ import { useEffect, useState } from 'react'
 
 // Frames stop while the app is in the background. The limit resumes playback where it stopped.
 const MAX_FRAME_MS = 250
+// Lets the screen's transition and first layout finish before the animation competes with them.
+const START_DELAY_MS = 600
 
 /** Advances `timeMs` from 0 to `durationMs` on animation frames. */
 export function usePlayback(durationMs, { startsPlaying }) {
   const [timeMs, setTimeMs] = useState(0)
   const [isPaused, setIsPaused] = useState(!startsPlaying)
   const [isScrubbing, setIsScrubbing] = useState(false)
+  const [isReady, setIsReady] = useState(false)
   const hasEnded = timeMs >= durationMs
   const isPlaying = !isPaused && !hasEnded
-  const isAdvancing = isPlaying && !isScrubbing
+  const isAdvancing = isReady && isPlaying && !isScrubbing
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsReady(true), START_DELAY_MS)
+    return () => clearTimeout(timeoutId)
+  }, [])
 
   useEffect(() => {
     if (!isAdvancing) return undefined
