@@ -6,6 +6,11 @@ import {
   UNRECORDED_MATCH,
 } from '../../../test/reportMatches'
 
+const LONGEST_MATCH = {
+  ...HIGH_SCORING_MATCH,
+  abandonment: { periodIndex: 1, clockSec: 2640, matchPhase: 'play', reason: '' },
+}
+
 const tapTestId = (testId) => (preview) => preview.phone.getByTestId(testId).click()
 const showNames = tapTestId('card-names-switch')
 const addWorkout = (match) => ({ ...match, workout: {} })
@@ -40,7 +45,7 @@ export const scenes = [
   createScene('shootout', SHOOTOUT_MATCH, showNames),
   createScene('abandoned', ABANDONED_MATCH),
   createScene('unrecorded', UNRECORDED_MATCH),
-  createScene('longest', addWorkout(HIGH_SCORING_MATCH), showNames),
+  createScene('longest', addWorkout(LONGEST_MATCH), showNames),
   createScene('failed', NORMAL_MATCH, failCapture, tapTestId('share-card')),
   createScene('locked', NORMAL_MATCH, expireSubscription),
 ]

@@ -23,11 +23,11 @@ function ScorerRows({ rows }) {
       {rows.map(({ name, detail }, index) => (
         <View key={index} style={styles.scorer}>
           {name && (
-            <CardText size={12} style={styles.scorerName}>
+            <CardText size={11} color="onHeroVariant" style={styles.scorerName}>
               {name}
             </CardText>
           )}
-          <CardText size={12} color="onHeroVariant" style={styles.scorerDetail}>
+          <CardText size={11} color="onHeroVariant" style={styles.scorerDetail}>
             {detail}
           </CardText>
         </View>

@@ -61,6 +61,14 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen()
 })
 
+test('explains a missing heatmap when the workout cannot be read', async () => {
+  const { environment } = await launchPhone({ matches: [{ ...MATCH, workout: {} }] })
+  await tapTestId('match-match-1')
+  environment.phone.files.faults.isReadFailing = true
+  await tapTestId('open-card')
+  expect(screen.getByText(/^Your workout could not be read/)).toBeOnTheScreen()
+})
+
 test('locks when the subscription lapses', async () => {
   const { billing } = await openCard()
   await act(async () => billing.setSubscription('expired'))

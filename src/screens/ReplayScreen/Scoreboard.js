@@ -38,7 +38,7 @@ export const Scoreboard = memo(function Scoreboard({ script, scoreText }) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.heading}
       >
-        {[getCompetitionName(script, t), format.date(script.startedAt)].join(' · ')}
+        {[format.date(script.startedAt), getCompetitionName(script, t)].join(' · ')}
       </Text>
       <View style={styles.row}>
         {renderTeam('home')}
