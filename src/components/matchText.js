@@ -1,3 +1,5 @@
+import { formatEventMinute } from '../match'
+
 /** `teams` is a match summary or a preset. A Quick match has no team names. */
 export function getTeamName(teams, side, t) {
   return teams[`${side}Name`] || t(`common.sides.${side}`)
@@ -14,4 +16,11 @@ export function getFixtureName(teams, t) {
 /** `match` is a match or its summary. */
 export function getCompetitionName(match, t) {
   return match.competition || t('matches.quickMatch')
+}
+
+/** Returns the minute of an event in play, or else the short name of its phase. */
+export function formatEventTime(event, preset, t) {
+  return event.matchPhase === 'play'
+    ? formatEventMinute(event, preset)
+    : t(`matchDetail.events.phases.${event.matchPhase}`)
 }

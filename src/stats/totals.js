@@ -1,4 +1,4 @@
-const SECONDS_PER_MINUTE = 60
+import { SECONDS_PER_MINUTE } from '../match'
 
 function sumValues(summaries, getValue) {
   return summaries.reduce((sum, summary) => sum + getValue(summary), 0)

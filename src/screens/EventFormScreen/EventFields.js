@@ -1,9 +1,15 @@
 import { useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 
-import { ChoiceChips, Kit, OptionRow, Section, SwitchRow } from '../../components'
-import { EventIcon } from '../../components/EventIcon'
-import { getTeamName } from '../../components/matchText'
+import {
+  ChoiceChips,
+  EventIcon,
+  getTeamName,
+  Kit,
+  OptionRow,
+  Section,
+  SwitchRow,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import { EVENT_TYPES, getOppositeSide, RECIPIENT_TYPES, SIDES } from '../../match'
 import { ChoiceTiles } from './ChoiceTiles'

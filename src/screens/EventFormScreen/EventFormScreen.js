@@ -3,9 +3,13 @@ import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useDispatch } from 'react-redux'
 
-import { AppBarAction, FormScreen, useServices } from '../../components'
-import { DeleteEventDialog } from '../../components/DeleteEventDialog'
-import { MatchLoader } from '../../components/MatchLoader'
+import {
+  AppBarAction,
+  DeleteEventDialog,
+  FormScreen,
+  MatchLoader,
+  useServices,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import { createEvent } from '../../match'
 import { editMatch } from '../../redux'

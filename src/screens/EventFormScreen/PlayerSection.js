@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, FormTextInput, OptionDialog, Section } from '../../components'
-import { parsePlayerNumber } from '../../components/numberFields'
+import { Button, FormTextInput, OptionDialog, parsePlayerNumber, Section } from '../../components'
 import { useI18n } from '../../i18n'
 
 /**

@@ -1,4 +1,4 @@
-import { normalizeNumberText } from '../../components/numberFields'
+import { normalizeNumberText } from '../../components'
 import {
   getEventMinute,
   getPeriodLengthMin,

@@ -1,7 +1,10 @@
 import * as z from 'zod/mini'
 
-import { createTextFieldSchema } from '../../components'
-import { createPlayerNumberFieldSchema, parsePlayerNumber } from '../../components/numberFields'
+import {
+  createPlayerNumberFieldSchema,
+  createTextFieldSchema,
+  parsePlayerNumber,
+} from '../../components'
 import { CAUTION_OFFENCES, createEvent, SENDING_OFF_OFFENCES } from '../../match'
 import { eventSchema, MAX_LENGTHS } from '../../schemas'
 import {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
-import { BottomBar, Button } from '../../components'
-import { useIsNarrow } from '../../components/useIsNarrow'
+import { BottomBar, Button, useIsNarrow } from '../../components'
 import { useI18n } from '../../i18n'
 
 // Below this width, at the default font scale, the three buttons fit one row only without icons.

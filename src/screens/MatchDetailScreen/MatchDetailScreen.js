@@ -1,10 +1,14 @@
 import { useEffect, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { AppBar, Button, ScrollContent } from '../../components'
-import { DeleteMatchDialog } from '../../components/DeleteMatchDialog'
-import { MatchLoader } from '../../components/MatchLoader'
-import { getCompetitionName } from '../../components/matchText'
+import {
+  AppBar,
+  Button,
+  DeleteMatchDialog,
+  getCompetitionName,
+  MatchLoader,
+  ScrollContent,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import {
   dismissArrivedMatch,

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
-import { Kit } from '../../components'
-import { getTeamName } from '../../components/matchText'
+import { getTeamName, Kit } from '../../components'
 import { useI18n } from '../../i18n'
 import { getPeriodScores, getShootoutStatus } from '../../match'
 import { useThemedStyles } from '../../theme'

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini'
 
-import { createTextFieldSchema } from '../../components'
-import { createPlayerNumberFieldSchema } from '../../components/numberFields'
+import { createPlayerNumberFieldSchema, createTextFieldSchema } from '../../components'
 import { getOppositeSide, getShootoutStatus } from '../../match'
 import { MAX_LENGTHS, sideSchema } from '../../schemas'
 

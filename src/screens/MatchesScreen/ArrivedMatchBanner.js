@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Icon, IconButton, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
-import { getFixtureName } from '../../components/matchText'
+import { getFixtureName } from '../../components'
 import { useI18n } from '../../i18n'
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, useThemedStyles } from '../../theme'
 

@@ -9,10 +9,10 @@ import {
   InlineNotice,
   ListRow,
   LoadingState,
+  MatchMenu,
   Section,
   useSubscriptionGate,
 } from '../../components'
-import { MatchMenu } from '../../components/MatchMenu'
 import { useI18n } from '../../i18n'
 import {
   dismissArrivedMatch,

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react'
 
-import { getCompetitionName, getTeamName } from '../../components/matchText'
+import { getCompetitionName, getTeamName } from '../../components'
 import { useI18n } from '../../i18n'
 import { createSearchIndex, searchItems } from './search'
 

@@ -3,11 +3,8 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
-import { InlineNotice } from '../../components'
-import { EventIcon } from '../../components/EventIcon'
-import { getTeamName } from '../../components/matchText'
+import { EventIcon, formatEventTime, getTeamName, InlineNotice } from '../../components'
 import { useI18n } from '../../i18n'
-import { formatEventMinute } from '../../match'
 import { findIncompleteCards } from '../../report'
 import { MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
 
@@ -15,10 +12,7 @@ import { MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
 const COLLAPSED_ROW_COUNT = 3
 
 function describeCard(event, preset, t) {
-  const time =
-    event.matchPhase === 'play'
-      ? formatEventMinute(event, preset)
-      : t(`matchDetail.events.phases.${event.matchPhase}`)
+  const time = formatEventTime(event, preset, t)
   const number = event.playerNumber
   const person = event.playerName || (number && t('matchDetail.events.playerNumber', { number }))
   return { time, title: [person, getTeamName(preset, event.side, t)].filter(Boolean).join(' · ') }

@@ -1,7 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack'
 
-import { useStackScreenOptions } from '../../components'
-import { MatchLoader } from '../../components/MatchLoader'
+import { MatchLoader, useStackScreenOptions } from '../../components'
 import { useI18n } from '../../i18n'
 import { PreviewStep } from './PreviewStep'
 import { SetupStep } from './SetupStep'

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Figure, FigureRow } from '../../components'
-import { useIsNarrow } from '../../components/useIsNarrow'
+import { Figure, FigureRow, useIsNarrow } from '../../components'
 
 const MIN_THREE_COLUMN_WIDTH = 290
 

@@ -1,8 +1,6 @@
 import { useState } from 'react'
 
-import { ActionMenu } from '../../../components'
-import { DeleteEventDialog } from '../../../components/DeleteEventDialog'
-import { useUpdateEvent } from '../../../components/useUpdateEvent'
+import { ActionMenu, DeleteEventDialog, useUpdateEvent } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { describeEvent } from './eventText'
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 
-import { EventIcon } from '../../../components/EventIcon'
-import { getTeamName } from '../../../components/matchText'
+import { EventIcon, getTeamName } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { getScoringSide } from '../../../match'
 import { useThemedStyles } from '../../../theme'

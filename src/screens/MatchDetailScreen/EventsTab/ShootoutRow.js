@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
-import { Kit } from '../../../components'
-import { getTeamName } from '../../../components/matchText'
+import { getTeamName, Kit } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { SIDES } from '../../../match'
 import { SCREEN_PADDING } from '../../../theme'

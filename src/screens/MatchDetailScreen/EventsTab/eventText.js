@@ -1,4 +1,4 @@
-import { formatEventMinute } from '../../../match'
+import { formatEventTime } from '../../../components'
 
 function formatPerson(number, name, t) {
   if (name) return number ? `${number} ${name}` : name
@@ -49,9 +49,6 @@ function describeByType(event, score, { t, format }) {
 /** Returns the { time, title, detail } texts of a timeline row of kind 'event'. */
 export function describeEvent({ event, score }, preset, { t, format }) {
   const { title, details } = describeByType(event, score, { t, format })
-  const time =
-    event.matchPhase === 'play'
-      ? formatEventMinute(event, preset)
-      : t(`matchDetail.events.phases.${event.matchPhase}`)
+  const time = formatEventTime(event, preset, t)
   return { time, title, detail: details.filter(Boolean).join(' · ') }
 }

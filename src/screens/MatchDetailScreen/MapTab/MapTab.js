@@ -1,7 +1,6 @@
 import { useMemo } from 'react'
 
-import { NoRouteState } from '../../../components/NoRouteState'
-import { WorkoutLoader } from '../../../components/WorkoutLoader'
+import { NoRouteState, WorkoutLoader } from '../../../components'
 import { fitMatchPitch } from '../../../workout/heatmap'
 import { RouteMap } from './RouteMap'
 

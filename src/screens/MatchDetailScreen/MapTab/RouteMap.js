@@ -2,9 +2,7 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
-import { Figure, InlineNotice, Section } from '../../../components'
-import { Heatmap } from '../../../components/Heatmap'
-import { Pitch } from '../../../components/Pitch'
+import { Figure, Heatmap, InlineNotice, Pitch, Section, useLayoutSize } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { useThemedStyles } from '../../../theme'
 import { createHeatmap } from '../../../workout/heatmap'
@@ -35,7 +33,7 @@ export function RouteMap({ match, pitchPoints }) {
   const styles = useThemedStyles(createStyles)
   const [periodIndex, setPeriodIndex] = useState(null)
   const [isFlipped, setIsFlipped] = useState(false)
-  const [width, setWidth] = useState(0)
+  const [{ width }, onLayout] = useLayoutSize()
   const period = match.periods.find(({ index }) => index === periodIndex)
   const heatmap = useMemo(() => createHeatmap(pitchPoints, period), [pitchPoints, period])
 
@@ -48,10 +46,7 @@ export function RouteMap({ match, pitchPoints }) {
   const thirds = heatmap && formatThirds(heatmap)
 
   return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View style={styles.container} onLayout={onLayout}>
       <MapControls
         match={match}
         periodIndex={periodIndex}

@@ -1,8 +1,7 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
-import { Section, SectionHeading } from '../../../components'
+import { Section, SectionHeading, useLayoutSize } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { useThemedStyles } from '../../../theme'
 import { HeartRateChart } from './HeartRateChart'
@@ -11,7 +10,7 @@ import { CHART_HEIGHT } from './heartRateLayout'
 export function HeartRateCard({ match, hrSamples, averageBpm, maxBpm }) {
   const { t, format } = useI18n()
   const styles = useThemedStyles(createStyles)
-  const [width, setWidth] = useState(0)
+  const [{ width }, onLayout] = useLayoutSize()
   const values = { average: format.number(averageBpm), max: format.number(maxBpm) }
 
   return (
@@ -27,7 +26,7 @@ export function HeartRateCard({ match, hrSamples, averageBpm, maxBpm }) {
         role="img"
         aria-label={t('workout.heartRate.description', values)}
         style={styles.chart}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={onLayout}
       >
         {width > 0 && (
           <HeartRateChart match={match} hrSamples={hrSamples} maxBpm={maxBpm} width={width} />

@@ -2,9 +2,14 @@ import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { EmptyState, Figure, FigureRow, Section } from '../../../components'
-import { NoRouteState } from '../../../components/NoRouteState'
-import { WorkoutLoader } from '../../../components/WorkoutLoader'
+import {
+  EmptyState,
+  Figure,
+  FigureRow,
+  NoRouteState,
+  Section,
+  WorkoutLoader,
+} from '../../../components'
 import { useI18n } from '../../../i18n'
 import { selectSettings } from '../../../redux'
 import { summarizeHeartRate } from '../../../workout'
