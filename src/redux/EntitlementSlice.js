@@ -16,10 +16,30 @@ export const entitlementSlice = createSlice({
   },
 })
 
+/** Counts the store's answers in this launch. It is not persisted. */
+export const billingSlice = createSlice({
+  name: 'billing',
+  initialState: { answerCount: 0 },
+  reducers: {
+    storeAnswered(state) {
+      state.answerCount += 1
+    },
+  },
+})
+
 const { setEntitlement } = entitlementSlice.actions
+const { storeAnswered } = billingSlice.actions
+
+const selectAnswerCount = (state) => state.billing.answerCount
 
 export const selectEntitlement = (state) => state.entitlement
 export const selectIsSubscribed = (state) => state.entitlement.active
+
+/** Returns null while this installation has no subscription on record and no answer from the store. */
+export function selectKnownEntitlement(state) {
+  const entitlement = selectEntitlement(state)
+  return entitlement.plan !== null || selectAnswerCount(state) > 0 ? entitlement : null
+}
 
 function applyEntitlement(entitlement) {
   return (dispatch, _getState, { clock }) => {
@@ -28,11 +48,18 @@ function applyEntitlement(entitlement) {
   }
 }
 
+function applyStoreAnswer(entitlement) {
+  return (dispatch) => {
+    dispatch(applyEntitlement(entitlement))
+    dispatch(storeAnswered())
+  }
+}
+
 /** Resolves to 'purchased', 'pending' or 'cancelled', and rejects with the store's error. */
 export function purchasePlan(plan) {
   return async (dispatch, _getState, { billing }) => {
     const { status, entitlement } = await billing.purchase(plan)
-    if (status === 'purchased') dispatch(applyEntitlement(entitlement))
+    if (status === 'purchased') dispatch(applyStoreAnswer(entitlement))
     return status
   }
 }
@@ -40,7 +67,7 @@ export function purchasePlan(plan) {
 /** Resolves to whether the store found a subscription, and rejects with the store's error. */
 export function restorePurchases() {
   return async (dispatch, getState, { billing }) => {
-    dispatch(applyEntitlement(await billing.restore()))
+    dispatch(applyStoreAnswer(await billing.restore()))
     return selectIsSubscribed(getState())
   }
 }
@@ -51,9 +78,7 @@ export function startBillingSync() {
     let isStopped = false
     let cancelTimeout = () => {}
 
-    function updateEntitlement(entitlement) {
-      if (isStopped) return
-      dispatch(applyEntitlement(entitlement))
+    function scheduleRefresh() {
       cancelTimeout()
       const { active, expiresAt } = selectEntitlement(getState())
       const remainingMs = active ? Date.parse(expiresAt) - clock.getWallMs() : Infinity
@@ -63,14 +88,24 @@ export function startBillingSync() {
       )
     }
 
-    function refreshEntitlement() {
-      updateEntitlement(selectEntitlement(getState()))
+    function handleAnswer(entitlement) {
+      if (isStopped) return
+      dispatch(applyStoreAnswer(entitlement))
+      scheduleRefresh()
+    }
+
+    async function refreshEntitlement() {
+      dispatch(applyEntitlement(selectEntitlement(getState())))
+      scheduleRefresh()
+      const answerCount = selectAnswerCount(getState())
       // When the store is unreachable or refuses, the last known entitlement stays in force.
-      billing.getEntitlement().then(updateEntitlement, () => {})
+      const entitlement = await billing.getEntitlement().catch(() => null)
+      // A slow answer can be older than a purchase that completed in the meantime.
+      if (entitlement && answerCount === selectAnswerCount(getState())) handleAnswer(entitlement)
     }
 
     const unsubscribeFunctions = [
-      billing.onChange(updateEntitlement),
+      billing.onChange(handleAnswer),
       system.onForeground(refreshEntitlement),
     ]
     refreshEntitlement()

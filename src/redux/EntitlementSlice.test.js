@@ -1,6 +1,7 @@
 import { createFakeEnvironment } from '../../dev/createFakeEnvironment'
+import { FREE_ENTITLEMENT } from '../schemas'
 import { createStore } from './createStore'
-import { selectIsSubscribed } from './EntitlementSlice'
+import { purchasePlan, selectIsSubscribed } from './EntitlementSlice'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
@@ -53,4 +54,14 @@ test('treats the user as free when the store is offline and nothing is known', a
   environment.phone.billing.setStoreBehavior('offline')
   const { store } = await launchStore(environment)
   expect(selectIsSubscribed(store.getState())).toBe(false)
+})
+
+test('keeps a purchase that overtakes a slow query of the entitlement', async () => {
+  const environment = createFakeEnvironment()
+  environment.phone.billing.getEntitlement = () =>
+    new Promise((resolve) => setTimeout(resolve, 3000, FREE_ENTITLEMENT))
+  const { store } = await launchStore(environment)
+  await store.dispatch(purchasePlan('yearly'))
+  await jest.advanceTimersByTimeAsync(3000)
+  expect(selectIsSubscribed(store.getState())).toBe(true)
 })

@@ -7,10 +7,14 @@ const presetsAdapter = createEntityAdapter({
 
 export const presetsSlice = createSlice({
   name: 'presets',
-  initialState: presetsAdapter.getInitialState(),
+  // `deletedIds` distinguishes a deleted preset from one that only the watch still has.
+  initialState: presetsAdapter.getInitialState({ deletedIds: [] }),
   reducers: {
     upsertPreset: presetsAdapter.setOne,
-    removePreset: presetsAdapter.removeOne,
+    removePreset(state, { payload: id }) {
+      presetsAdapter.removeOne(state, id)
+      if (!state.deletedIds.includes(id)) state.deletedIds.push(id)
+    },
   },
 })
 
@@ -26,3 +30,7 @@ export const savePreset =
 
 export const { selectAll: selectAllPresets, selectById: selectPresetById } =
   presetsAdapter.getSelectors((state) => state.presets)
+
+/** Returns whether this installation holds the preset or has deleted it. */
+export const selectIsPresetKnown = (state, id) =>
+  id in state.presets.entities || state.presets.deletedIds.includes(id)

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini'
 
-import { entitlementSchema, presetSchema, settingsSchema, squadSchema } from '../schemas'
+import { entitlementSchema, idSchema, presetSchema, settingsSchema, squadSchema } from '../schemas'
 import { createMatchStorage, createPersistentStore } from '../storage'
 import { deleteTemporaryBackups } from './backupThunks'
-import { entitlementSlice, startBillingSync } from './EntitlementSlice'
+import { billingSlice, entitlementSlice, startBillingSync } from './EntitlementSlice'
 import { deleteTemporaryExports } from './exportThunks'
 import { matchesSlice, selectAreAllYearsLoaded } from './MatchesSlice'
 import { completeMatchIndex, loadRecentMatches } from './matchIndex'
@@ -16,9 +16,13 @@ import { startWatchSync } from './watchSync'
 // Lets the list render before the older years are parsed.
 const INDEX_COMPLETION_DELAY_MS = 300
 
-function createEntityStateSchema(entitySchema) {
+function createEntityStateSchema(entitySchema, otherFields) {
   return z
-    .object({ ids: z.array(z.string()), entities: z.record(z.string(), entitySchema) })
+    .object({
+      ids: z.array(z.string()),
+      entities: z.record(z.string(), entitySchema),
+      ...otherFields,
+    })
     .check(z.refine(({ ids, entities }) => ids.every((id) => id in entities)))
 }
 
@@ -27,7 +31,9 @@ const PERSISTED_SLICES = [
   { slice: entitlementSlice, schema: entitlementSchema },
   {
     slice: presetsSlice,
-    schema: createEntityStateSchema(z.extend(presetSchema, { squad: squadSchema })),
+    schema: createEntityStateSchema(z.extend(presetSchema, { squad: squadSchema }), {
+      deletedIds: z.array(idSchema),
+    }),
   },
   { slice: replaysSlice, schema: createEntityStateSchema(replaySchema) },
   { slice: watchSlice, schema: watchStateSchema },
@@ -53,7 +59,7 @@ export function createStore(services) {
   const { store, load, flush } = createPersistentStore({
     services: { ...services, matchStorage },
     persistedSlices: PERSISTED_SLICES,
-    otherSlices: [matchesSlice, watchConnectionSlice],
+    otherSlices: [billingSlice, matchesSlice, watchConnectionSlice],
     prepare: loadRecentMatches(),
   })
   let isStarted = false

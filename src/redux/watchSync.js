@@ -1,9 +1,14 @@
 import { shallowEqual } from 'react-redux'
 
 import { watchSettingsSchema } from '../schemas'
-import { selectEntitlement, selectIsSubscribed } from './EntitlementSlice'
+import { selectIsSubscribed, selectKnownEntitlement } from './EntitlementSlice'
 import { receiveMatch } from './matchThunks'
-import { selectAllPresets, selectPresetById } from './PresetsSlice'
+import {
+  selectAllPresets,
+  selectIsPresetKnown,
+  selectPresetById,
+  upsertPreset,
+} from './PresetsSlice'
 import { selectSettings } from './SettingsSlice'
 import {
   dismissPaywallPrompt,
@@ -19,16 +24,29 @@ const { statusChanged, newerVersionReceived, matchArrived } = watchConnectionSli
 
 const selectWatchSettings = (state) => watchSettingsSchema.parse(selectSettings(state))
 
-/** Sends the current content of a preset, or its deletion. */
+/**
+ * Sends the current content of a preset, or its deletion. It requests a preset that only the watch
+ * has, because after a reinstall of the phone app that is the last copy.
+ */
 function sendPresetState(id) {
   return (dispatch, getState, { transfer }) => {
     const entity = selectPresetById(getState(), id)
     if (entity) {
       const { squad, ...preset } = entity
       transfer.sendPreset(preset, squad, (digest) => dispatch(presetAcknowledged({ id, digest })))
-    } else {
+    } else if (selectIsPresetKnown(getState(), id)) {
       transfer.sendPresetDeletion(id, () => dispatch(presetDeletionAcknowledged(id)))
+    } else {
+      transfer.sendPresetRequest(id)
     }
+  }
+}
+
+/** While the entitlement is unknown, the watch keeps the one that it has. */
+function sendEntitlement() {
+  return (_dispatch, getState, { transfer }) => {
+    const entitlement = selectKnownEntitlement(getState())
+    if (entitlement) transfer.sendEntitlement(entitlement)
   }
 }
 
@@ -36,7 +54,7 @@ function sendPresetState(id) {
 function sendDifferences() {
   return (dispatch, getState, { transfer }) => {
     const state = getState()
-    transfer.sendEntitlement(selectEntitlement(state))
+    dispatch(sendEntitlement())
     transfer.sendSettings(selectWatchSettings(state))
     const idsOnWatch = Object.keys(selectWatchPresetDigests(state))
     for (const id of new Set([...getPresetIds(state), ...idsOnWatch])) {
@@ -49,8 +67,8 @@ function sendDifferences() {
 function sendChanges(previousState) {
   return (dispatch, getState, { transfer }) => {
     const state = getState()
-    if (selectEntitlement(state) !== selectEntitlement(previousState)) {
-      transfer.sendEntitlement(selectEntitlement(state))
+    if (selectKnownEntitlement(state) !== selectKnownEntitlement(previousState)) {
+      dispatch(sendEntitlement())
     }
     if (
       selectSettings(state) !== selectSettings(previousState) &&
@@ -79,6 +97,13 @@ function storeMatch({ match, encodedWorkout }) {
   }
 }
 
+function storeRequestedPreset({ preset, squad }) {
+  return (dispatch, getState, { flushStorage }) => {
+    if (!selectIsPresetKnown(getState(), preset.id)) dispatch(upsertPreset({ ...preset, squad }))
+    return flushStorage()
+  }
+}
+
 function storePaywallPrompt(promptId) {
   return (dispatch, getState, { flushStorage }) => {
     dispatch(paywallPromptReceived(promptId))
@@ -100,6 +125,7 @@ export function startWatchSync(subscribe) {
       transfer.onStatusChange((status) => dispatch(statusChanged(status))),
       transfer.onUpdateRequired(() => dispatch(newerVersionReceived())),
       transfer.onMatchFinished((delivery) => dispatch(storeMatch(delivery))),
+      transfer.onPreset((delivery) => dispatch(storeRequestedPreset(delivery))),
       transfer.onPaywallPrompt((promptId) => dispatch(storePaywallPrompt(promptId))),
       transfer.onInventory((presets) => {
         dispatch(inventoryReceived(presets))

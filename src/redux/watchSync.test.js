@@ -13,6 +13,7 @@ import {
   editMatch,
   loadWorkout,
   removePreset,
+  selectAllPresets,
   selectArrivedMatchId,
   selectIsPaywallPromptPending,
   selectIsPresetOnWatch,
@@ -23,7 +24,11 @@ import {
   upsertPreset,
 } from '.'
 
-const savePreset = (overrides) => upsertPreset({ ...buildPreset(overrides), squad: [] })
+const SQUAD = [
+  { id: 'player-1', presetId: 'preset-1', side: 'home', number: 7, name: 'Özil 李', order: 0 },
+]
+
+const savePreset = (overrides) => upsertPreset(buildPreset({ squad: [], ...overrides }))
 const finishMatch = (overrides, encodedWorkout = null) =>
   watchRedux.queueFinishedMatch({ match: buildMatch(overrides), encodedWorkout })
 const selectPresetNames = (state) => watchRedux.selectPresets(state).map(({ name }) => name)
@@ -32,11 +37,8 @@ const selectMatchIds = (state) => selectMatchSummaries(state).map(({ id }) => id
 describe('presets', () => {
   test('copies a saved preset and its squad to the watch', async () => {
     const { phone, watch } = await startStores()
-    const squad = [
-      { id: 'player-1', presetId: 'preset-1', side: 'home', number: 7, name: 'Özil 李', order: 0 },
-    ]
-    await phone.dispatch(upsertPreset({ ...buildPreset(), squad }))
-    expect(watch.select(watchRedux.selectPresets)).toEqual([{ ...buildPreset(), squad }])
+    await phone.dispatch(savePreset({ squad: SQUAD }))
+    expect(watch.select(watchRedux.selectPresets)).toEqual([{ ...buildPreset(), squad: SQUAD }])
   })
 
   test('applies an edit whose updatedAt is earlier than the previous one', async () => {
@@ -83,11 +85,34 @@ describe('presets', () => {
     expect(watch.select(selectPresetNames)).toEqual(['County Cup'])
   })
 
-  test('deletes the presets that a reinstalled phone app does not have', async () => {
+  test('keeps the presets on the watch when the phone app is reinstalled', async () => {
     const { phone, watch } = await startStores()
     await phone.dispatch(savePreset())
     await phone.reinstall()
-    expect(watch.select(selectPresetNames)).toEqual([])
+    await advanceTime(ALL_RETRIES_MS)
+    expect(watch.select(selectPresetNames)).toEqual(['County Cup'])
+  })
+
+  test('restores a preset and its squad to a reinstalled phone app', async () => {
+    const { phone } = await startStores()
+    await phone.dispatch(savePreset({ squad: SQUAD }))
+    await phone.reinstall()
+    expect(phone.select(selectAllPresets)).toEqual([{ ...buildPreset(), squad: SQUAD }])
+  })
+
+  test("keeps the phone's preset when the watch's copy arrives after it", async () => {
+    const { phone, connection } = await startStores()
+    await phone.dispatch(savePreset({ name: 'Old' }))
+    await phone.uninstall()
+    const { send } = connection.watchChannel
+    connection.watchChannel.send = (frame) => {
+      if (frame.includes('"type":"preset"')) connection.toPhone.delayNext(1000)
+      return send(frame)
+    }
+    await phone.launch()
+    await phone.dispatch(savePreset({ name: 'New' }))
+    await advanceTime(1000)
+    expect(phone.select(selectAllPresets)).toMatchObject([{ name: 'New' }])
   })
 
   test('sends each of 50 presets once to a reinstalled watch app', async () => {
@@ -136,6 +161,24 @@ describe('settings and entitlement', () => {
     await environment.phone.billing.purchase('yearly')
     await advanceTime()
     expect(watch.select(watchRedux.selectEntitlement).active).toBe(true)
+  })
+
+  test('keeps the watch unlocked while a reinstalled phone app cannot reach the store', async () => {
+    const { phone, watch, environment } = await startStores()
+    environment.phone.billing.setStoreBehavior('offline')
+    await phone.reinstall()
+    await advanceTime(ALL_RETRIES_MS)
+    expect(watch.select(watchRedux.selectEntitlement).active).toBe(true)
+  })
+
+  test('locks the watch when the store finds nothing for a reinstalled phone app', async () => {
+    const { phone, watch, environment } = await startStores()
+    await phone.uninstall()
+    environment.phone.billing.setSubscription('free')
+    environment.phone.billing.setStoreBehavior('slow')
+    await phone.launch()
+    await advanceTime(3000)
+    expect(watch.select(watchRedux.selectEntitlement).active).toBe(false)
   })
 
   test('restores the language and the entitlement of a reinstalled watch app', async () => {

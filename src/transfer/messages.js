@@ -29,6 +29,7 @@ const messageSchema = z.discriminatedUnion('type', [
     digest: digestSchema,
   }),
   createMessageSchema('presetDeletion', { ...identityFields, presetId: idSchema }),
+  createMessageSchema('presetRequest', { ...identityFields, presetId: idSchema }),
   createMessageSchema('entitlement', { ...identityFields, entitlement: entitlementSchema }),
   createMessageSchema('settings', { ...identityFields, settings: watchSettingsSchema }),
   createMessageSchema('inventoryRequest', identityFields),
@@ -51,6 +52,6 @@ export function parseMessage(text) {
 /** Of the messages with the same topic, only the latest matters. */
 export function getMessageTopic(message) {
   if (message.type === 'preset') return `preset/${message.preset.id}`
-  if (message.type === 'presetDeletion') return `preset/${message.presetId}`
+  if ('presetId' in message) return `preset/${message.presetId}`
   return message.type
 }

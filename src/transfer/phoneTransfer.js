@@ -24,6 +24,7 @@ export function createPhoneTransfer(channel) {
     sendPresetDeletion(presetId, onAcknowledged) {
       getSession().send({ type: 'presetDeletion', presetId }, { onAcknowledged })
     },
+    sendPresetRequest: (presetId) => getSession().send({ type: 'presetRequest', presetId }),
     sendEntitlement: (entitlement) => getSession().send({ type: 'entitlement', entitlement }),
     sendSettings: (settings) => getSession().send({ type: 'settings', settings }),
     sendInventoryRequest: () => getSession().send({ type: 'inventoryRequest' }),
@@ -40,6 +41,9 @@ export function createPhoneTransfer(channel) {
 
     /** callback([{ id, digest }]) receives the presets that the watch holds. */
     onInventory: (callback) => setHandler('inventory', ({ presets }) => callback(presets)),
+    /** callback({ preset, squad }) receives the answer to sendPresetRequest. */
+    onPreset: (callback) =>
+      setHandler('preset', ({ preset, squad }) => callback({ preset, squad })),
     onPaywallPrompt: (callback) =>
       setHandler('paywallPrompt', ({ promptId }) => callback(promptId)),
     onStatusChange: (callback) => setHandler('status', callback),

@@ -37,6 +37,9 @@ export function createWatchTransfer(channel) {
     sendInventory(presets, delayMs) {
       getSession().send({ type: 'inventory', presets }, { delayMs })
     },
+    sendPreset(preset, squad, digest) {
+      getSession().send({ type: 'preset', preset, squad, digest })
+    },
     sendPaywallPrompt(promptId, onAcknowledged) {
       getSession().send({ type: 'paywallPrompt', promptId }, { onAcknowledged })
     },
@@ -45,6 +48,8 @@ export function createWatchTransfer(channel) {
       setHandler('preset', ({ preset, squad, digest }) => callback({ preset, squad, digest })),
     onPresetDeletion: (callback) =>
       setHandler('presetDeletion', ({ presetId }) => callback(presetId)),
+    onPresetRequest: (callback) =>
+      setHandler('presetRequest', ({ presetId }) => callback(presetId)),
     onEntitlement: (callback) =>
       setHandler('entitlement', ({ entitlement }) => callback(entitlement)),
     onSettings: (callback) => setHandler('settings', ({ settings }) => callback(settings)),

@@ -65,9 +65,8 @@ export const phoneSlice = createSlice({
 })
 
 /** Returns `{ ...Preset, squad }` entries, most recently saved first. */
-export const { selectAll: selectPresets } = presetsAdapter.getSelectors(
-  (state) => state.phone.presets,
-)
+export const { selectAll: selectPresets, selectById: selectPresetById } =
+  presetsAdapter.getSelectors((state) => state.phone.presets)
 export const selectPresetDigests = (state) => state.phone.presetDigests
 export const selectWatchSettings = (state) => state.phone.settings
 

@@ -1,5 +1,10 @@
 import { connectionSlice } from './ConnectionSlice'
-import { phoneSlice, selectPaywallPromptId, selectPresetDigests } from './PhoneSlice'
+import {
+  phoneSlice,
+  selectPaywallPromptId,
+  selectPresetById,
+  selectPresetDigests,
+} from './PhoneSlice'
 import { deleteQueuedMatch, selectQueuedMatchIds } from './QueueSlice'
 import { selectHasWriteFailed } from './StorageSlice'
 
@@ -23,6 +28,15 @@ function sendInventory(delayMs = 0) {
     const digests = Object.entries(selectPresetDigests(getState()))
     const presets = digests.map(([id, digest]) => ({ id, digest: isStored ? digest : '' }))
     transfer.sendInventory(presets, delayMs)
+  }
+}
+
+function sendPreset(id) {
+  return (_dispatch, getState, { transfer }) => {
+    const entity = selectPresetById(getState(), id)
+    if (!entity) return
+    const { squad, ...preset } = entity
+    transfer.sendPreset(preset, squad, selectPresetDigests(getState())[id])
   }
 }
 
@@ -71,6 +85,7 @@ export function startPhoneSync(subscribe) {
       transfer.onUpdateRequired(() => dispatch(newerVersionReceived())),
       transfer.onPreset(createChangeHandler(presetReceived)),
       transfer.onPresetDeletion(createChangeHandler(presetDeletionReceived)),
+      transfer.onPresetRequest((presetId) => dispatch(sendPreset(presetId))),
       transfer.onSettings(createChangeHandler(settingsReceived)),
       transfer.onEntitlement(createChangeHandler(entitlementReceived)),
       transfer.onInventoryRequest(() => dispatch(sendInventory())),
