@@ -128,7 +128,7 @@ export const scenes = [
     async ({ recordEvent, turnCrown }) => {
       await recordEvent('home', 'yellow', 4)
       await recordEvent('home', 'goal')
-      await turnCrown(-2)
+      await turnCrown(2)
     },
   ),
   createTapScene(

@@ -60,7 +60,7 @@ export function waitForNotice({ get }) {
 }
 
 export function scrollToEnd({ turnCrown }) {
-  return turnCrown(-200)
+  return turnCrown(200)
 }
 
 export function enterAmbient({ evaluateEnvironment }) {

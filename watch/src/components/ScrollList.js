@@ -57,7 +57,8 @@ function useCrownScroll(scrollViewRef, scrollY, maxScrollY) {
     let targetY = null
     let timeoutId
     const unsubscribe = crown.onRotate((detentCount) => {
-      const requestedY = (targetY ?? scrollY.get()) - detentCount * SCROLL_DP_PER_DETENT
+      // As everywhere on Wear OS, a clockwise (upward) turn moves towards the end of the list.
+      const requestedY = (targetY ?? scrollY.get()) + detentCount * SCROLL_DP_PER_DETENT
       targetY = Math.min(Math.max(requestedY, 0), maxScrollY)
       scrollViewRef.current.scrollTo({ y: targetY, animated: false })
       clearTimeout(timeoutId)

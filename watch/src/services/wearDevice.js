@@ -14,8 +14,9 @@ export function createDeviceServices(nativeModule) {
       getBootId: () => bootId,
     },
     crown: {
+      // AXIS_SCROLL is negative for a clockwise turn, which is upward on a crown.
       onRotate: (listener) =>
-        subscribeToEvent(nativeModule, 'onRotate', (event) => listener(event.detentCount)),
+        subscribeToEvent(nativeModule, 'onRotate', (event) => listener(-event.axisScroll)),
     },
     ambient: {
       isAmbient: () => nativeModule.isAmbient(),

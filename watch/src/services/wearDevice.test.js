@@ -20,15 +20,15 @@ test('reads the monotonic clock at each call', () => {
   expect([services.clock.getMonotonicMs(), services.clock.getMonotonicMs()]).toEqual([1000, 2000])
 })
 
-test('reports a rotation as a signed detent count', () => {
+test('reports a clockwise turn, which has a negative axis value, as up', () => {
   services.crown.onRotate(listener)
-  nativeModule.emit('onRotate', { detentCount: -0.25 })
-  expect(listener).toHaveBeenCalledWith(-0.25)
+  nativeModule.emit('onRotate', { axisScroll: -0.25 })
+  expect(listener).toHaveBeenCalledWith(0.25)
 })
 
 test('reports no rotation after unsubscribing', () => {
   services.crown.onRotate(listener)()
-  nativeModule.emit('onRotate', { detentCount: 1 })
+  nativeModule.emit('onRotate', { axisScroll: 1 })
   expect(listener).not.toHaveBeenCalled()
 })
 
