@@ -3,5 +3,6 @@ import es from './es'
 import nl from './nl'
 import de from './de'
 import ja from './ja'
+import ar from './ar'
 
-export const translations = { es, en, nl, de, ja }
+export const translations = { es, en, nl, de, ja, ar }
