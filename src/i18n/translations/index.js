@@ -4,5 +4,6 @@ import nl from './nl'
 import de from './de'
 import ja from './ja'
 import ar from './ar'
+import ko from './ko'
 
-export const translations = { es, en, nl, de, ja, ar }
+export const translations = { es, en, nl, de, ja, ar, ko }
