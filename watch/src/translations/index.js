@@ -5,5 +5,6 @@ import de from './de'
 import ja from './ja'
 import ar from './ar'
 import ko from './ko'
+import zh from './zh'
 
-export const translations = { es, en, nl, de, ja, ar, ko }
+export const translations = { es, en, nl, de, ja, ar, ko, zh }
