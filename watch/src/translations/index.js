@@ -1,4 +1,5 @@
 import en from './en'
+import fr from './fr'
 import pt from './pt'
 import es from './es'
 import nl from './nl'
@@ -8,4 +9,4 @@ import ar from './ar'
 import ko from './ko'
 import zh from './zh'
 
-export const translations = { pt, es, en, nl, de, ja, ar, ko, zh }
+export const translations = { fr, pt, es, en, nl, de, ja, ar, ko, zh }
