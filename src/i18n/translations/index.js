@@ -1,4 +1,5 @@
 import en from './en'
+import id from './id'
 import it from './it'
 import fr from './fr'
 import pt from './pt'
@@ -10,4 +11,4 @@ import ar from './ar'
 import ko from './ko'
 import zh from './zh'
 
-export const translations = { it, fr, pt, es, en, nl, de, ja, ar, ko, zh }
+export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh }
