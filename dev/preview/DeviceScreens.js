@@ -29,7 +29,7 @@ export function WatchScreen({ services, size, isRound }) {
     const element = screenRef.current
     function rotateCrown(event) {
       event.preventDefault()
-      services.crown.rotate(-event.deltaY / WHEEL_PIXELS_PER_DETENT)
+      services.crown.rotate(event.deltaY / WHEEL_PIXELS_PER_DETENT)
     }
     element.addEventListener('wheel', rotateCrown, { passive: false })
     return () => element.removeEventListener('wheel', rotateCrown)

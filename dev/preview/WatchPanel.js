@@ -23,7 +23,9 @@ export function WatchPanel({ watch }) {
         <PanelRow label="Screen">
           <PanelButton label="Swipe back" onPress={watch.backGesture.goBack} />
         </PanelRow>
-        <PanelText>The mouse wheel over the watch also turns the crown.</PanelText>
+        <PanelText>
+          The mouse wheel over the watch also turns the crown. Turning up scrolls a list down.
+        </PanelText>
       </PanelGroup>
       <PanelGroup title="Vibrations">
         {vibrations.length === 0 && <PanelText>None yet</PanelText>}
