@@ -247,7 +247,7 @@ export default {
       halfTime: 'ハーフタイム',
       quarterBreak: '休憩',
       changeOfEnds: 'エンド交替',
-      beforeExtraTime: '規定時間終了',
+      beforeExtraTime: '本戦終了',
       fullTime: '試合終了',
     },
     ring: '休憩の経過時間',
@@ -283,7 +283,7 @@ export default {
     cards: '警告%{cautionCount}件、退場%{sendingOffCount}件。',
     transfer: {
       saving: '保存中…',
-      failed: '未保存。容量を空けてください',
+      failed: '未保存。空き容量が必要',
       sending: 'スマホに送信中…',
       waiting: 'スマホの接続待ち',
       updateRequired: '送信にはRefdialを更新',

@@ -236,7 +236,7 @@ export default {
       halfTime: '中场休息',
       quarterBreak: '休息',
       changeOfEnds: '交换场地',
-      beforeExtraTime: '常规时间结束',
+      beforeExtraTime: '常规结束',
       fullTime: '全场结束',
     },
     ring: '已休息时间',
