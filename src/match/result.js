@@ -1,6 +1,10 @@
+import { SECONDS_PER_MINUTE } from './constants'
 import { getCautions, getDisciplineTotals } from './discipline'
 import { getScore } from './events'
+import { getPeriodLengthSec } from './periods'
 import { getShootoutStatus } from './shootout'
+
+const MAX_OVERRUN_SEC = 30 * SECONDS_PER_MINUTE
 
 /** Returns the cumulative score at the end of each period: `[{ periodIndex, home, away }]`. */
 export function getPeriodScores({ periods, events }) {
@@ -49,6 +53,14 @@ function summarizeShootout(kicks) {
   return { homeScore, awayScore }
 }
 
+/** A period that overran by more than MAX_OVERRUN_SEC was left running, and counts as its length. */
+function getPlayedSec({ periods, presetSnapshot }) {
+  return periods.reduce((totalSec, { index, durationSec }) => {
+    const lengthSec = getPeriodLengthSec(index, presetSnapshot)
+    return totalSec + (durationSec > lengthSec + MAX_OVERRUN_SEC ? lengthSec : durationSec)
+  }, 0)
+}
+
 /** Returns the fields of a finished match that the match list and the stats need. */
 export function summarizeMatch(match) {
   const preset = match.presetSnapshot
@@ -70,7 +82,7 @@ export function summarizeMatch(match) {
     awayScore: match.awayScore,
     shootout: summarizeShootout(match.kicks),
     isAbandoned: match.abandonment !== null,
-    playedSec: match.periods.reduce((totalSec, { durationSec }) => totalSec + durationSec, 0),
+    playedSec: getPlayedSec(match),
     cautionCount: sumSides('cautionCount'),
     sendingOffCount: sumSides('sendingOffCount'),
     sinBinCount: sumSides('sinBinCount'),

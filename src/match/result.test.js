@@ -1,4 +1,4 @@
-import { buildEvent, buildKicks, buildMatch } from '../../test/matchBuilders'
+import { buildEvent, buildKicks, buildMatch, buildPeriod } from '../../test/matchBuilders'
 import { applyMatchEdit, getPeriodScores, getWinner, summarizeMatch } from './result'
 
 test('accumulates the score over the periods', () => {
@@ -64,4 +64,12 @@ describe('summarizeMatch', () => {
       unspecified: 1,
     })
   })
+})
+
+test.each([
+  ['30 minutes counts in full', 4500, 7200],
+  ['5 hours counts as 45 minutes', 20_700, 5400],
+])('a second half that overran by %s', (_description, durationSec, expectedSec) => {
+  const match = buildMatch({ periods: [buildPeriod(0), buildPeriod(1, { durationSec })] })
+  expect(summarizeMatch(match).playedSec).toBe(expectedSec)
 })
