@@ -48,7 +48,7 @@ export async function launchWatchStore({ isSubscribed = true } = {}) {
   /** Resolves to `[{ match, encodedWorkout }]`, as the files hold them. */
   async function readQueue() {
     const queueFiles = createQueueFiles(watch.files)
-    return Promise.all((await queueFiles.scanIds()).map(queueFiles.readMatch))
+    return Promise.all((await queueFiles.scan()).storedIds.map(queueFiles.readMatch))
   }
 
   const setEntitlement = (entitlement) =>

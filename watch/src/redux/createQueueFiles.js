@@ -1,4 +1,4 @@
-import { createSerialQueue, isDataError, withReadTimeout } from '../../../src/storage/persistence'
+import { createSerialQueue, isDataError } from '../../../src/storage/persistence'
 import { createVersionedFiles, deleteLeftover } from '../../../src/storage/versionedFiles'
 
 const MAX_WORKOUT_READ_ATTEMPTS = 3
@@ -17,13 +17,27 @@ export function createQueueFiles(files) {
 
   const deleteWorkout = (id) => deleteLeftover(files, workoutFiles.getPath({ id }))
 
-  async function scanIds() {
+  /** Resolves to whether the file was moved. After an I/O error it stays, since a retry can succeed. */
+  async function quarantineIfDamaged(id) {
+    const isDamaged = await matchFiles.read({ id }).then(
+      () => false,
+      (error) => error.code === 'damaged',
+    )
+    if (isDamaged) await files.moveFile(matchFiles.getPath({ id }), `damaged/match.${id}.json`)
+    return isDamaged
+  }
+
+  async function scan() {
+    const damagedIds = []
     storedIds.clear()
-    for (const { id } of await withReadTimeout(matchFiles.scan())) storedIds.add(id)
-    for (const { id } of await withReadTimeout(workoutFiles.scan())) {
+    for (const { id } of await matchFiles.scan()) {
+      if (await quarantineIfDamaged(id).catch(() => false)) damagedIds.push(id)
+      else storedIds.add(id)
+    }
+    for (const { id } of await workoutFiles.scan()) {
       if (!storedIds.has(id)) await deleteWorkout(id)
     }
-    return [...storedIds]
+    return { storedIds: [...storedIds], damagedIds }
   }
 
   async function writeMatch({ match, encodedWorkout }) {
@@ -44,7 +58,7 @@ export function createQueueFiles(files) {
   // A match sent without its workout loses it permanently, so a read error is retried first.
   async function readWorkout(id) {
     try {
-      return await withReadTimeout(workoutFiles.read({ id }))
+      return await workoutFiles.read({ id })
     } catch (error) {
       const failedReadCount = (failedReadCounts.get(id) ?? 0) + 1
       failedReadCounts.set(id, failedReadCount)
@@ -54,13 +68,16 @@ export function createQueueFiles(files) {
   }
 
   async function readMatch(id) {
-    const match = await withReadTimeout(matchFiles.read({ id }))
+    const match = await matchFiles.read({ id })
     return { match, encodedWorkout: await readWorkout(id) }
   }
 
   return {
-    /** Resolves to the ids of the stored matches, and deletes what interrupted writes left. */
-    scanIds: () => enqueue(scanIds),
+    /**
+     * Resolves to `{ storedIds, damagedIds }`. Deletes what interrupted writes left, and moves the
+     * damaged match files to damaged/.
+     */
+    scan: () => enqueue(scan),
     /** Keeps the existing files when the match is already stored. */
     writeMatch: (delivery) => enqueue(() => writeMatch(delivery)),
     deleteMatch: (id) => enqueue(() => deleteMatch(id)),

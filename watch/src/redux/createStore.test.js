@@ -12,8 +12,10 @@ import {
   startStores,
 } from '../../../test/startStores'
 import {
+  prepareMatch,
   quarantineDamagedSlices,
   queueFinishedMatch,
+  selectDamagedMatchIds,
   selectHasWriteFailed,
   selectLoadFailure,
   selectPresets,
@@ -139,6 +141,37 @@ describe('damaged files', () => {
     await reconnect(connection, ALL_RETRIES_MS)
     expect(phone.select(selectMatchIds)).toEqual(['match-2'])
     expect(watch.files.entries.get(MATCH_PATH)).toBe('damaged')
+  })
+})
+
+describe('a launch with a damaged match file', () => {
+  async function restartWithDamagedMatch() {
+    const { watch } = await startWithQueuedMatch()
+    watch.files.entries.set(MATCH_PATH, 'damaged')
+    await watch.restart()
+    return watch
+  }
+
+  test('no longer lists the match as waiting', async () => {
+    const watch = await restartWithDamagedMatch()
+    expect(watch.select(selectQueuedMatchIds)).toEqual([])
+  })
+
+  test('keeps its bytes', async () => {
+    const watch = await restartWithDamagedMatch()
+    expect(watch.files.entries.get('damaged/match.match-1.json')).toBe('damaged')
+  })
+
+  test('reports the damage after another restart', async () => {
+    const watch = await restartWithDamagedMatch()
+    await watch.restart()
+    expect(watch.select(selectDamagedMatchIds)).toEqual(['match-1'])
+  })
+
+  test('stops reporting the damage when the next match is chosen', async () => {
+    const watch = await restartWithDamagedMatch()
+    await watch.dispatch(prepareMatch(buildPreset()))
+    expect(watch.select(selectDamagedMatchIds)).toEqual([])
   })
 })
 

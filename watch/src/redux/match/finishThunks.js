@@ -1,5 +1,5 @@
 import * as rules from '../../../../src/match'
-import { queueFinishedMatch } from '../QueueSlice'
+import { queueFinishedMatch, selectDamagedMatchIds } from '../QueueSlice'
 import { applyTransition } from './applyTransition'
 import { collectWorkout } from './collectWorkout'
 import { tryDeviceCall, vibrate } from './deviceCalls'
@@ -14,7 +14,9 @@ const { matchCleared, saveFailed, saveStarted, saveSucceeded } = matchSlice.acti
 export function saveFinishedMatch() {
   return async (dispatch, getState, { workoutRecorder, flushStorage }) => {
     const record = rules.createMatchRecord(selectMatch(getState()))
-    if (selectSaveStatus(getState()) !== 'saved') {
+    // A power failure just after the save can empty the file while this state still has the match.
+    const isFileDamaged = selectDamagedMatchIds(getState()).includes(record.id)
+    if (selectSaveStatus(getState()) !== 'saved' || isFileDamaged) {
       dispatch(saveStarted())
       // Otherwise a restart could reopen a match that the phone has already received.
       await tryDeviceCall(flushStorage)

@@ -72,6 +72,15 @@ test.each([
   expect(await watch.readQueue()).toMatchObject([{ encodedWorkout: null }])
 })
 
+test('queues the match again when a power failure emptied its file', async () => {
+  const watch = await launchAtFullTime()
+  await watch.dispatch(finishMatch())
+  const { id } = watch.getMatch()
+  watch.files.entries.set(`queue/matches/${id}.0.json`, '')
+  await watch.restart()
+  expect(await watch.readQueue()).toMatchObject([{ match: { id } }])
+})
+
 describe('on a full disk', () => {
   test('reports the failure', async () => {
     const watch = await launchWithFailedSave()
