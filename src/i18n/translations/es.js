@@ -83,78 +83,6 @@ export default {
       gold: 'Dorado',
     },
   },
-  paywall: {
-    title: 'Deja la libreta en casa',
-    benefits: {
-      events: 'Goles, tarjetas y cambios desde la muñeca',
-      reports: 'Actas listas para firmar',
-      workout: 'Distancia, pulso y mapa de calor',
-      history: 'Todos tus partidos y temporadas',
-    },
-    choosePlan: 'Elige un plan',
-    plans: { monthly: 'Mensual', yearly: 'Anual' },
-    prices: { monthly: '%{price} al mes', yearly: '%{price} al año' },
-    trial: { one: '%{count} día gratis', other: '%{count} días gratis' },
-    startTrial: 'Empezar prueba gratis',
-    subscribe: 'Suscribirse',
-    renewalAfterTrial: 'Después, %{price}, con renovación automática hasta que canceles.',
-    renewal: '%{price}, con renovación automática hasta que canceles.',
-    freeTimer: 'El cronómetro es gratis para siempre.',
-    restore: 'Restaurar',
-    links: { terms: 'Condiciones', privacy: 'Privacidad' },
-    unlocked: 'Suscripción activa. Todo está desbloqueado.',
-    notices: {
-      slow: 'Esperando a la tienda…',
-      pending: 'Tu pago está pendiente de aprobación. Todo se desbloqueará en cuanto se complete.',
-      cancelled: 'Compra cancelada. No se te ha cobrado nada.',
-      refused:
-        'La tienda rechazó la solicitud. Revisa tu cuenta de la tienda y vuelve a intentarlo.',
-      offline: 'No se puede conectar con la tienda. Revisa tu conexión y vuelve a intentarlo.',
-      nothingToRestore: 'No se encontró ninguna suscripción en esta cuenta de la tienda.',
-    },
-    prompt: {
-      title: '¿Registrar goles y tarjetas?',
-      message: 'Tocaste un equipo en el reloj. Para registrar eventos necesitas una suscripción.',
-      confirm: 'Ver planes',
-      cancel: 'Ahora no',
-    },
-  },
-  settings: {
-    subscription: {
-      title: 'Suscripción',
-      free: 'Cronómetro gratis',
-      freeDescription: 'Suscríbete para tener eventos, actas y actividad',
-      expired: 'Suscripción finalizada',
-      expiredDescription: 'Tus partidos se conservan. Suscríbete para volver a abrirlos.',
-      trial: 'Prueba gratis',
-      active: 'Suscripción activa',
-      manage: 'Gestionar suscripción',
-    },
-    referee: {
-      title: 'Árbitro',
-      name: 'Tu nombre',
-      nameHint: 'Aparece en las actas nuevas',
-      seasonStart: 'Inicio de temporada',
-      offenceCodes: 'Códigos de infracción de la FA',
-      offenceCodesDescription: 'Añade a las actas los códigos ingleses C1–C7 y S1–S7',
-    },
-    watch: {
-      title: 'Reloj',
-      clockDirection: 'Cronómetro principal',
-      clockDirections: { up: 'Ascendente', down: 'Cuenta atrás' },
-      guideDescription: 'Gestos de la corona y vibraciones',
-    },
-    display: {
-      title: 'Pantalla',
-      language: 'Idioma',
-      deviceDefault: 'Como el teléfono',
-      theme: 'Tema',
-      themes: { light: 'Claro', dark: 'Oscuro' },
-      distanceUnit: 'Distancia',
-      distanceUnits: { km: 'Kilómetros', mi: 'Millas' },
-    },
-    about: { title: 'Acerca de', version: 'Versión' },
-  },
   onboarding: {
     skip: 'Omitir',
     next: 'Siguiente',
@@ -180,94 +108,6 @@ export default {
         title: 'Tu temporada es solo tuya',
         message:
           'Sin cuenta ni servidor. Los partidos, el pulso y los recorridos se quedan en tu reloj y tu teléfono.',
-      },
-    },
-  },
-  legal: {
-    terms: {
-      title: 'Condiciones de uso',
-      sections: {
-        use: {
-          title: 'Uso de Refdial',
-          text: 'Refdial te ayuda a cronometrar y registrar un partido. Las decisiones y el acta oficial siguen siendo tu responsabilidad, así que revisa cada acta antes de enviarla. La frecuencia cardíaca y la distancia son estimaciones y no constituyen consejo médico.',
-        },
-        subscription: {
-          title: 'Suscripción',
-          text: 'El cronómetro, el tiempo añadido, las vibraciones, los preajustes y la copia de seguridad son gratis. La suscripción añade eventos, actas, actividad física y partidos anteriores. Tu tienda de apps cobra el precio indicado al suscribirte o al terminar la prueba gratis.',
-        },
-        renewal: {
-          title: 'Renovación y cancelación',
-          text: 'La suscripción se renueva automáticamente salvo que la canceles en tu cuenta de la tienda al menos 24 horas antes del fin del periodo. La tienda gestiona los reembolsos. Cuando la suscripción termina, no se elimina nada.',
-        },
-      },
-    },
-    privacy: {
-      title: 'Privacidad',
-      sections: {
-        storage: {
-          title: 'Qué se guarda',
-          text: 'Los partidos, las plantillas, la frecuencia cardíaca y los recorridos se guardan en tu reloj y tu teléfono, y se excluyen de sus copias en la nube. Refdial no tiene cuentas, servidor, publicidad ni analíticas. Al eliminar un partido también se elimina su actividad.',
-        },
-        transfer: {
-          title: 'Entre el reloj y el teléfono',
-          text: 'Refdial solo envía datos cuando el reloj está cerca. Si el Bluetooth se corta en ese momento, Wear OS puede pasar un mensaje por los servidores de Google, cifrado de extremo a extremo.',
-        },
-        sharing: {
-          title: 'Lo que compartes',
-          text: 'Las actas, imágenes y copias de seguridad solo salen del teléfono cuando las compartes. Las imágenes nunca muestran coordenadas ni frecuencia cardíaca. La copia de seguridad contiene ambas y no está cifrada, así que guárdala en un lugar seguro.',
-        },
-        payment: {
-          title: 'Pagos',
-          text: 'Tu tienda de apps gestiona el pago. Refdial solo sabe si tienes una suscripción.',
-        },
-      },
-    },
-  },
-  guide: {
-    title: 'Guía del reloj',
-    touch: {
-      title: 'Pantalla táctil',
-      pause: {
-        title: 'Mantén pulsado el cronómetro',
-        text: 'Pausa o reanuda. Durante la pausa se cuenta el tiempo perdido, que se convierte en el tiempo añadido.',
-      },
-      event: {
-        title: 'Toca un equipo',
-        text: 'Registra un gol, tarjeta, exclusión temporal o sustitución.',
-      },
-      end: {
-        title: 'Mantén pulsada la bandera',
-        text: 'Termina el periodo. Antes del tiempo añadido, la bandera está en Controles.',
-      },
-      lock: {
-        title: 'Bloquea si llueve',
-        text: 'Bloquear, en Controles, ignora los toques. La corona y las vibraciones siguen funcionando.',
-      },
-    },
-    crown: {
-      title: 'Corona, con suscripción',
-      pause: { title: 'Gira hacia arriba', text: 'Pausa o reanuda.' },
-      undo: {
-        title: 'Gira hacia atrás',
-        text: 'Deshace el último evento, en un plazo de 2 minutos.',
-      },
-      goal: {
-        title: 'Gira hacia arriba y luego atrás',
-        text: 'Gol del equipo local. Gira otra vez para el visitante y una más para cancelar. Suelta para guardar.',
-      },
-    },
-    vibrations: {
-      title: 'Vibraciones',
-      pulses: { one: '%{count} vibración', other: '%{count} vibraciones' },
-      kinds: {
-        periodWarning: 'Queda 1 minuto',
-        periodEnd: 'Fin del tiempo reglamentario',
-        addedTimeWarning: 'Quedan 30 segundos de añadido',
-        addedTimeEnd: 'Fin del tiempo añadido',
-        breakEnd: 'Fin del descanso',
-        sinBinEnd: 'El jugador puede volver',
-        secondCaution: 'Segunda amonestación',
-        pauseReminder: 'Sigue en pausa',
       },
     },
   },
@@ -449,44 +289,215 @@ export default {
         'La tanda se decide en el tiro %{kickCount}. Cambia un resultado o quita los tiros posteriores.',
     },
   },
-  stats: {
-    season: 'Temporada',
-    seasonPicker: 'Temporada %{season}. Elige una temporada',
-    monthSoFar: '%{month} hasta hoy',
-    perMatch: 'Media por partido',
-    matches: 'Partidos',
-    minutes: 'Minutos',
-    covered: 'Distancia',
-    goals: 'Goles',
-    cards: 'Tarjetas',
-    cautions: 'Amarillas',
-    sendingsOff: 'Expulsiones',
-    sinBins: 'Exclusiones',
-    officialCards: 'Tarjetas al cuerpo técnico',
-    unrecordedNote: {
-      one: 'Las medias de goles y tarjetas excluyen %{count} partido sin marcador registrado.',
-      other: 'Las medias de goles y tarjetas excluyen %{count} partidos sin marcador registrado.',
+  workout: {
+    unreadable: {
+      title: 'No se pudo abrir la actividad',
+      message: 'El marcador y los eventos de este partido no se ven afectados.',
     },
-    matchesByMonth: 'Partidos por mes',
-    monthMatches: { one: '%{month}: %{count} partido', other: '%{month}: %{count} partidos' },
-    cautionsByOffence: 'Amonestaciones por infracción',
     empty: {
-      title: 'Tu temporada empieza aquí',
-      message: 'Termina un partido en el reloj y aquí verás tus totales del mes y de la temporada.',
+      title: 'No hay actividad registrada',
+      message: 'El reloj no envió pulso ni recorrido con este partido.',
     },
-    emptySeason: {
-      title: 'Aún no hay partidos esta temporada',
-      message: 'Elige otra temporada arriba o empieza un partido en el reloj.',
+    totals: {
+      distance: 'Distancia',
+      sprints: 'Sprints',
+      topSpeed: { km: 'Máx. km/h', mi: 'Máx. mph' },
+    },
+    heartRate: {
+      title: 'Frecuencia cardíaca',
+      summary: 'media %{average} · máx. %{max} ppm',
+      description:
+        'Frecuencia cardíaca durante el partido. Media de %{average} pulsaciones por minuto, máxima de %{max}.',
+      halfTime: 'Desc.',
+    },
+    healthAccessOff: {
+      title: 'Acceso a salud desactivado',
+      message:
+        'Este permiso se concede en el reloj. En sus ajustes, permite que Refdial use los sensores antes de tu próximo partido.',
+      openSettings: 'Abrir ajustes',
+    },
+    noHeartRate: {
+      title: 'No se registró la frecuencia cardíaca',
+      message:
+        'El reloj no detectó el pulso. La próxima vez, llévalo ajustado, justo encima del hueso de la muñeca.',
+    },
+    zones: {
+      title: 'Distancia por velocidad',
+      names: { walk: 'Caminar', jog: 'Trote', run: 'Carrera', sprint: 'Sprint' },
+      below: 'menos de %{max} %{unit}',
+      between: '%{min}–%{max} %{unit}',
+      above: 'más de %{min} %{unit}',
+      units: { km: 'km/h', mi: 'mph' },
+    },
+  },
+  map: {
+    period: 'Parte del partido',
+    wholeMatch: 'Partido',
+    flip: 'Girar el campo',
+    description:
+      'Mapa de calor de tus movimientos. Tiempo en el tercio izquierdo %{left}, en el centro %{middle}, en el tercio derecho %{right}.',
+    legend: { less: 'Menos tiempo', more: 'Más tiempo' },
+    percentage: '%{value} %',
+    thirds: { left: 'Tercio izquierdo', middle: 'Centro', right: 'Tercio derecho' },
+    estimate: 'El campo se estima a partir de tu recorrido. Gíralo si los lados están al revés.',
+    emptyPeriod: 'No hay recorrido registrado en este periodo',
+    noRoute: {
+      title: 'No hay recorrido registrado',
+      accessOff:
+        'La ubicación está desactivada en el reloj. En sus ajustes, permite que Refdial use la ubicación antes de tu próximo partido.',
+      noSignal: 'El reloj no pudo seguir tu posición. El GPS necesita cielo abierto.',
+    },
+  },
+  report: {
+    title: 'Acta del partido',
+    fields: {
+      competition: 'Competición',
+      venue: 'Campo',
+      date: 'Fecha',
+      kickoff: 'Inicio',
+      referee: 'Árbitro',
+      assistants: 'Árbitros asistentes',
+      notes: 'Notas',
+    },
+    result: {
+      winner: 'Ganador',
+      outcome: 'Resultado',
+      draw: 'Empate',
+      undecided: 'Sin decidir',
+      abandoned: 'Suspendido',
+      whenAbandoned: 'Al suspenderse',
+      abandonedAt: 'Partido suspendido en el %{minute}',
+      reason: 'Motivo',
+    },
+    sections: {
+      goals: 'Goles',
+      cautions: 'Amonestaciones',
+      sendingOffs: 'Expulsiones',
+      sinBins: 'Exclusiones temporales',
+      officials: 'Tarjetas al cuerpo técnico',
+      substitutions: 'Sustituciones',
+      shootout: 'Tanda de penaltis',
+      totals: 'Totales',
+    },
+    entries: {
+      none: 'No hubo',
+      notRecorded: 'Sin registrar',
+      noPlayer: 'Nombre sin registrar',
+      penalty: '(pen.)',
+      ownGoal: '(a. g.)',
+      on: 'Entra',
+      off: 'Sale',
+      phases: {
+        break: 'Durante el descanso',
+        shootout: 'Durante la tanda',
+        fullTime: 'Tras el partido',
+      },
+    },
+    signatures: { title: 'Firmas', team: 'Delegado del equipo' },
+    form: {
+      match: 'Partido',
+      officials: 'Equipo arbitral',
+      firstAssistant: 'Asistente 1 (opcional)',
+      secondAssistant: 'Asistente 2 (opcional)',
+      preview: 'Vista previa del acta',
+    },
+    incomplete: {
+      title: {
+        one: 'Faltan datos en %{count} tarjeta',
+        other: 'Faltan datos en %{count} tarjetas',
+      },
+      player: 'Añade el nombre',
+      offence: 'Añade la infracción',
+      playerAndOffence: 'Añade el nombre y la infracción',
+      showAll: 'Mostrar todo',
+      review: 'Añadir datos',
+    },
+    preview: {
+      title: 'Vista previa',
+      page: 'Vista previa del acta del partido',
+      zoomHint: 'A4 · Pellizca para ampliar',
+      share: 'Compartir PDF',
+      printFailed: 'No se pudo crear el PDF. Libera espacio en el teléfono y vuelve a intentarlo.',
+      shareFailed:
+        'No se pudo compartir el PDF. El acta está guardada, así que puedes volver a intentarlo.',
     },
     locked: {
-      title: 'Conoce tu temporada',
+      title: 'Las actas requieren suscripción',
       message:
-        'Suscríbete para ver goles, tarjetas y distancia por partido, tus partidos por mes y tus amonestaciones por infracción.',
+        'Suscríbete para convertir cualquier partido en un acta A4, lista para firmar y enviar.',
+    },
+  },
+  card: {
+    title: 'Imagen para redes',
+    preview: 'Vista previa de la imagen',
+    share: 'Compartir imagen',
+    options: {
+      score: 'Mostrar el marcador',
+      scoreHint: 'Desactívalo en partidos de menores',
+      names: 'Mostrar los nombres de los goleadores',
+      namesHint: 'Cualquiera que vea la imagen podrá leerlos',
+    },
+    privacy: 'La imagen nunca muestra coordenadas ni tu frecuencia cardíaca.',
+    figures: {
+      distance: 'Distancia',
+      sprints: 'Sprints',
+      cards: 'Tarjetas',
+      format: 'Formato',
+      teamSize: 'Jugadores por equipo',
+    },
+    moreGoals: { one: '+%{count} gol más', other: '+%{count} goles más' },
+    workoutFailed: 'No se pudo leer tu actividad, así que la imagen no tiene mapa de calor.',
+    captureFailed:
+      'No se pudo crear la imagen. Libera espacio en el teléfono y vuelve a intentarlo.',
+    shareFailed: 'No se pudo compartir la imagen. Vuelve a intentarlo.',
+    locked: {
+      title: 'Las imágenes requieren suscripción',
+      message:
+        'Suscríbete para compartir cualquier partido como imagen, con el resultado y tu mapa de calor.',
+    },
+  },
+  replay: {
+    title: 'Repetición',
+    play: 'Reproducir',
+    pause: 'Pausar',
+    playAgain: 'Volver a ver',
+    position: 'Posición en la repetición',
+    pitch: 'Campo con los dos equipos y sus goles',
+    availableUntil: 'Disponible hasta: %{day}, %{time}. Las posiciones son ilustrativas.',
+    kickoff: 'Saque inicial',
+    goal: '¡Gol!',
+    ownGoal: 'Autogol',
+    penaltyGoal: '¡Gol de penalti!',
+    penaltyMinute: '%{minute} (pen.)',
+    ownGoalMinute: '%{minute} (a. g.)',
+    shootout: 'Tanda de penaltis',
+    kickScored: 'Gol',
+    kickMissed: 'Fallado',
+    result: {
+      win: 'Ganador: %{team}',
+      shootoutWin: 'Ganador en penaltis: %{team}',
+      draw: 'Empate',
+      goalless: 'Empate sin goles',
+      unrecorded: 'No se registró el marcador',
+    },
+    create: 'Crear de nuevo',
+    expired: {
+      title: 'Vídeo caducado: créalo de nuevo',
+      message:
+        'La repetición se guarda 24 horas. El partido sigue aquí, así que crear otra es cosa de un momento.',
+    },
+    unreadable: {
+      title: 'No se pudo abrir esta repetición',
+      message:
+        'Su archivo falta o está dañado. El partido sigue aquí, así que puedes crearla de nuevo.',
     },
     failed: {
-      title: 'No se pudieron cargar tus estadísticas',
-      message:
-        'Algunos partidos no se pudieron leer, así que los totales serían incorrectos. No se eliminó nada.',
+      title: 'No se pudo crear la repetición',
+      message: 'Libera espacio en el teléfono y vuelve a intentarlo.',
+    },
+    locked: {
+      title: 'Las repeticiones requieren suscripción',
+      message: 'Suscríbete para volver a ver cualquier partido, gol a gol.',
     },
   },
   presets: {
@@ -639,111 +650,204 @@ export default {
       },
     },
   },
-  workout: {
-    unreadable: {
-      title: 'No se pudo abrir la actividad',
-      message: 'El marcador y los eventos de este partido no se ven afectados.',
+  stats: {
+    season: 'Temporada',
+    seasonPicker: 'Temporada %{season}. Elige una temporada',
+    monthSoFar: '%{month} hasta hoy',
+    perMatch: 'Media por partido',
+    matches: 'Partidos',
+    minutes: 'Minutos',
+    covered: 'Distancia',
+    goals: 'Goles',
+    cards: 'Tarjetas',
+    cautions: 'Amarillas',
+    sendingsOff: 'Expulsiones',
+    sinBins: 'Exclusiones',
+    officialCards: 'Tarjetas al cuerpo técnico',
+    unrecordedNote: {
+      one: 'Las medias de goles y tarjetas excluyen %{count} partido sin marcador registrado.',
+      other: 'Las medias de goles y tarjetas excluyen %{count} partidos sin marcador registrado.',
     },
+    matchesByMonth: 'Partidos por mes',
+    monthMatches: { one: '%{month}: %{count} partido', other: '%{month}: %{count} partidos' },
+    cautionsByOffence: 'Amonestaciones por infracción',
     empty: {
-      title: 'No hay actividad registrada',
-      message: 'El reloj no envió pulso ni recorrido con este partido.',
+      title: 'Tu temporada empieza aquí',
+      message: 'Termina un partido en el reloj y aquí verás tus totales del mes y de la temporada.',
     },
-    totals: {
-      distance: 'Distancia',
-      sprints: 'Sprints',
-      topSpeed: { km: 'Máx. km/h', mi: 'Máx. mph' },
+    emptySeason: {
+      title: 'Aún no hay partidos esta temporada',
+      message: 'Elige otra temporada arriba o empieza un partido en el reloj.',
     },
-    heartRate: {
-      title: 'Frecuencia cardíaca',
-      summary: 'media %{average} · máx. %{max} ppm',
-      description:
-        'Frecuencia cardíaca durante el partido. Media de %{average} pulsaciones por minuto, máxima de %{max}.',
-      halfTime: 'Desc.',
-    },
-    healthAccessOff: {
-      title: 'Acceso a salud desactivado',
+    locked: {
+      title: 'Conoce tu temporada',
       message:
-        'Este permiso se concede en el reloj. En sus ajustes, permite que Refdial use los sensores antes de tu próximo partido.',
-      openSettings: 'Abrir ajustes',
+        'Suscríbete para ver goles, tarjetas y distancia por partido, tus partidos por mes y tus amonestaciones por infracción.',
     },
-    noHeartRate: {
-      title: 'No se registró la frecuencia cardíaca',
+    failed: {
+      title: 'No se pudieron cargar tus estadísticas',
       message:
-        'El reloj no detectó el pulso. La próxima vez, llévalo ajustado, justo encima del hueso de la muñeca.',
-    },
-    zones: {
-      title: 'Distancia por velocidad',
-      names: { walk: 'Caminar', jog: 'Trote', run: 'Carrera', sprint: 'Sprint' },
-      below: 'menos de %{max} %{unit}',
-      between: '%{min}–%{max} %{unit}',
-      above: 'más de %{min} %{unit}',
-      units: { km: 'km/h', mi: 'mph' },
+        'Algunos partidos no se pudieron leer, así que los totales serían incorrectos. No se eliminó nada.',
     },
   },
-  map: {
-    period: 'Parte del partido',
-    wholeMatch: 'Partido',
-    flip: 'Girar el campo',
-    description:
-      'Mapa de calor de tus movimientos. Tiempo en el tercio izquierdo %{left}, en el centro %{middle}, en el tercio derecho %{right}.',
-    legend: { less: 'Menos tiempo', more: 'Más tiempo' },
-    percentage: '%{value} %',
-    thirds: { left: 'Tercio izquierdo', middle: 'Centro', right: 'Tercio derecho' },
-    estimate: 'El campo se estima a partir de tu recorrido. Gíralo si los lados están al revés.',
-    emptyPeriod: 'No hay recorrido registrado en este periodo',
-    noRoute: {
-      title: 'No hay recorrido registrado',
-      accessOff:
-        'La ubicación está desactivada en el reloj. En sus ajustes, permite que Refdial use la ubicación antes de tu próximo partido.',
-      noSignal: 'El reloj no pudo seguir tu posición. El GPS necesita cielo abierto.',
+  paywall: {
+    title: 'Deja la libreta en casa',
+    benefits: {
+      events: 'Goles, tarjetas y cambios desde la muñeca',
+      reports: 'Actas listas para firmar',
+      workout: 'Distancia, pulso y mapa de calor',
+      history: 'Todos tus partidos y temporadas',
+    },
+    choosePlan: 'Elige un plan',
+    plans: { monthly: 'Mensual', yearly: 'Anual' },
+    prices: { monthly: '%{price} al mes', yearly: '%{price} al año' },
+    trial: { one: '%{count} día gratis', other: '%{count} días gratis' },
+    startTrial: 'Empezar prueba gratis',
+    subscribe: 'Suscribirse',
+    renewalAfterTrial: 'Después, %{price}, con renovación automática hasta que canceles.',
+    renewal: '%{price}, con renovación automática hasta que canceles.',
+    freeTimer: 'El cronómetro es gratis para siempre.',
+    restore: 'Restaurar',
+    links: { terms: 'Condiciones', privacy: 'Privacidad' },
+    unlocked: 'Suscripción activa. Todo está desbloqueado.',
+    notices: {
+      slow: 'Esperando a la tienda…',
+      pending: 'Tu pago está pendiente de aprobación. Todo se desbloqueará en cuanto se complete.',
+      cancelled: 'Compra cancelada. No se te ha cobrado nada.',
+      refused:
+        'La tienda rechazó la solicitud. Revisa tu cuenta de la tienda y vuelve a intentarlo.',
+      offline: 'No se puede conectar con la tienda. Revisa tu conexión y vuelve a intentarlo.',
+      nothingToRestore: 'No se encontró ninguna suscripción en esta cuenta de la tienda.',
+    },
+    prompt: {
+      title: '¿Registrar goles y tarjetas?',
+      message: 'Tocaste un equipo en el reloj. Para registrar eventos necesitas una suscripción.',
+      confirm: 'Ver planes',
+      cancel: 'Ahora no',
     },
   },
-  storage: {
-    error: {
-      unreadable: {
-        title: 'No se pudieron abrir tus datos',
-        message:
-          'No se ha eliminado nada. Vuelve a intentarlo. Si sigue ocurriendo, reinicia el teléfono y comprueba que tenga espacio libre.',
-      },
-      damaged: {
-        title: 'Algunos datos guardados están dañados',
-        message:
-          'Tus partidos están a salvo. Puedes continuar sin los siguientes elementos y luego importar una copia de seguridad en Ajustes.',
-      },
-      newer: {
-        title: 'Actualiza Refdial',
-        message:
-          'Los siguientes elementos se guardaron con una versión más reciente de Refdial. Actualiza la app para abrirlos. No se ha eliminado nada.',
-      },
-      continue: 'Continuar sin ellos',
-      confirmTitle: '¿Continuar sin ellos?',
-      confirmMessage: 'Estos elementos se restablecerán. Tus partidos no se ven afectados.',
-      confirm: 'Continuar',
-      continueFailed: 'No funcionó. Libera espacio en el teléfono y vuelve a intentarlo.',
+  settings: {
+    subscription: {
+      title: 'Suscripción',
+      free: 'Cronómetro gratis',
+      freeDescription: 'Suscríbete para tener eventos, actas y actividad',
+      expired: 'Suscripción finalizada',
+      expiredDescription: 'Tus partidos se conservan. Suscríbete para volver a abrirlos.',
+      trial: 'Prueba gratis',
+      active: 'Suscripción activa',
+      manage: 'Gestionar suscripción',
     },
-    slices: {
-      settings: 'Ajustes',
-      presets: 'Preajustes y plantillas',
-      entitlement: 'Estado de la suscripción',
-      replays: 'Repeticiones',
-      watch: 'Estado del reloj',
+    referee: {
+      title: 'Árbitro',
+      name: 'Tu nombre',
+      nameHint: 'Aparece en las actas nuevas',
+      seasonStart: 'Inicio de temporada',
+      offenceCodes: 'Códigos de infracción de la FA',
+      offenceCodesDescription: 'Añade a las actas los códigos ingleses C1–C7 y S1–S7',
     },
-    notice: {
-      diskFull:
-        'El teléfono está lleno y puede que tus últimos cambios no se hayan guardado. Libera espacio y vuelve a intentarlo. Hasta entonces, el reloj conserva los partidos nuevos.',
-      failed:
-        'Puede que tus últimos cambios no se hayan guardado. Vuelve a intentarlo y reinicia el teléfono si sigue fallando. Hasta entonces, el reloj conserva los partidos nuevos.',
-      incomplete: 'No se pudieron cargar tus partidos anteriores. No se ha eliminado nada.',
-      retrySucceeded: 'Todo vuelve a funcionar',
-      retryFailed: 'Sigue sin funcionar. Libera espacio o reinicia el teléfono.',
-      damaged: {
-        one: '%{count} partido está dañado y no se puede abrir. Importa una copia de seguridad en Ajustes para recuperarlo. Tus otros partidos no se ven afectados.',
-        other:
-          '%{count} partidos están dañados y no se pueden abrir. Importa una copia de seguridad en Ajustes para recuperarlos. Tus otros partidos no se ven afectados.',
+    watch: {
+      title: 'Reloj',
+      clockDirection: 'Cronómetro principal',
+      clockDirections: { up: 'Ascendente', down: 'Cuenta atrás' },
+      guideDescription: 'Gestos de la corona y vibraciones',
+    },
+    display: {
+      title: 'Pantalla',
+      language: 'Idioma',
+      deviceDefault: 'Como el teléfono',
+      theme: 'Tema',
+      themes: { light: 'Claro', dark: 'Oscuro' },
+      distanceUnit: 'Distancia',
+      distanceUnits: { km: 'Kilómetros', mi: 'Millas' },
+    },
+    about: { title: 'Acerca de', version: 'Versión' },
+  },
+  guide: {
+    title: 'Guía del reloj',
+    touch: {
+      title: 'Pantalla táctil',
+      pause: {
+        title: 'Mantén pulsado el cronómetro',
+        text: 'Pausa o reanuda. Durante la pausa se cuenta el tiempo perdido, que se convierte en el tiempo añadido.',
       },
-      remove: 'Quitar de la lista',
-      removeTitle: '¿Quitar los partidos dañados?',
-      removeMessage: 'Podrás recuperarlos más tarde desde una copia de seguridad.',
+      event: {
+        title: 'Toca un equipo',
+        text: 'Registra un gol, tarjeta, exclusión temporal o sustitución.',
+      },
+      end: {
+        title: 'Mantén pulsada la bandera',
+        text: 'Termina el periodo. Antes del tiempo añadido, la bandera está en Controles.',
+      },
+      lock: {
+        title: 'Bloquea si llueve',
+        text: 'Bloquear, en Controles, ignora los toques. La corona y las vibraciones siguen funcionando.',
+      },
+    },
+    crown: {
+      title: 'Corona, con suscripción',
+      pause: { title: 'Gira hacia arriba', text: 'Pausa o reanuda.' },
+      undo: {
+        title: 'Gira hacia atrás',
+        text: 'Deshace el último evento, en un plazo de 2 minutos.',
+      },
+      goal: {
+        title: 'Gira hacia arriba y luego atrás',
+        text: 'Gol del equipo local. Gira otra vez para el visitante y una más para cancelar. Suelta para guardar.',
+      },
+    },
+    vibrations: {
+      title: 'Vibraciones',
+      pulses: { one: '%{count} vibración', other: '%{count} vibraciones' },
+      kinds: {
+        periodWarning: 'Queda 1 minuto',
+        periodEnd: 'Fin del tiempo reglamentario',
+        addedTimeWarning: 'Quedan 30 segundos de añadido',
+        addedTimeEnd: 'Fin del tiempo añadido',
+        breakEnd: 'Fin del descanso',
+        sinBinEnd: 'El jugador puede volver',
+        secondCaution: 'Segunda amonestación',
+        pauseReminder: 'Sigue en pausa',
+      },
+    },
+  },
+  legal: {
+    terms: {
+      title: 'Condiciones de uso',
+      sections: {
+        use: {
+          title: 'Uso de Refdial',
+          text: 'Refdial te ayuda a cronometrar y registrar un partido. Las decisiones y el acta oficial siguen siendo tu responsabilidad, así que revisa cada acta antes de enviarla. La frecuencia cardíaca y la distancia son estimaciones y no constituyen consejo médico.',
+        },
+        subscription: {
+          title: 'Suscripción',
+          text: 'El cronómetro, el tiempo añadido, las vibraciones, los preajustes y la copia de seguridad son gratis. La suscripción añade eventos, actas, actividad física y partidos anteriores. Tu tienda de apps cobra el precio indicado al suscribirte o al terminar la prueba gratis.',
+        },
+        renewal: {
+          title: 'Renovación y cancelación',
+          text: 'La suscripción se renueva automáticamente salvo que la canceles en tu cuenta de la tienda al menos 24 horas antes del fin del periodo. La tienda gestiona los reembolsos. Cuando la suscripción termina, no se elimina nada.',
+        },
+      },
+    },
+    privacy: {
+      title: 'Privacidad',
+      sections: {
+        storage: {
+          title: 'Qué se guarda',
+          text: 'Los partidos, las plantillas, la frecuencia cardíaca y los recorridos se guardan en tu reloj y tu teléfono, y se excluyen de sus copias en la nube. Refdial no tiene cuentas, servidor, publicidad ni analíticas. Al eliminar un partido también se elimina su actividad.',
+        },
+        transfer: {
+          title: 'Entre el reloj y el teléfono',
+          text: 'Refdial solo envía datos cuando el reloj está cerca. Si el Bluetooth se corta en ese momento, Wear OS puede pasar un mensaje por los servidores de Google, cifrado de extremo a extremo.',
+        },
+        sharing: {
+          title: 'Lo que compartes',
+          text: 'Las actas, imágenes y copias de seguridad solo salen del teléfono cuando las compartes. Las imágenes nunca muestran coordenadas ni frecuencia cardíaca. La copia de seguridad contiene ambas y no está cifrada, así que guárdala en un lugar seguro.',
+        },
+        payment: {
+          title: 'Pagos',
+          text: 'Tu tienda de apps gestiona el pago. Refdial solo sabe si tienes una suscripción.',
+        },
+      },
     },
   },
   backup: {
@@ -795,156 +899,52 @@ export default {
     },
     importStopped: 'Importación detenida. Importa el archivo de nuevo para terminar.',
   },
-  report: {
-    title: 'Acta del partido',
-    fields: {
-      competition: 'Competición',
-      venue: 'Campo',
-      date: 'Fecha',
-      kickoff: 'Inicio',
-      referee: 'Árbitro',
-      assistants: 'Árbitros asistentes',
-      notes: 'Notas',
-    },
-    result: {
-      winner: 'Ganador',
-      outcome: 'Resultado',
-      draw: 'Empate',
-      undecided: 'Sin decidir',
-      abandoned: 'Suspendido',
-      whenAbandoned: 'Al suspenderse',
-      abandonedAt: 'Partido suspendido en el %{minute}',
-      reason: 'Motivo',
-    },
-    sections: {
-      goals: 'Goles',
-      cautions: 'Amonestaciones',
-      sendingOffs: 'Expulsiones',
-      sinBins: 'Exclusiones temporales',
-      officials: 'Tarjetas al cuerpo técnico',
-      substitutions: 'Sustituciones',
-      shootout: 'Tanda de penaltis',
-      totals: 'Totales',
-    },
-    entries: {
-      none: 'No hubo',
-      notRecorded: 'Sin registrar',
-      noPlayer: 'Nombre sin registrar',
-      penalty: '(pen.)',
-      ownGoal: '(a. g.)',
-      on: 'Entra',
-      off: 'Sale',
-      phases: {
-        break: 'Durante el descanso',
-        shootout: 'Durante la tanda',
-        fullTime: 'Tras el partido',
+  storage: {
+    error: {
+      unreadable: {
+        title: 'No se pudieron abrir tus datos',
+        message:
+          'No se ha eliminado nada. Vuelve a intentarlo. Si sigue ocurriendo, reinicia el teléfono y comprueba que tenga espacio libre.',
       },
-    },
-    signatures: { title: 'Firmas', team: 'Delegado del equipo' },
-    form: {
-      match: 'Partido',
-      officials: 'Equipo arbitral',
-      firstAssistant: 'Asistente 1 (opcional)',
-      secondAssistant: 'Asistente 2 (opcional)',
-      preview: 'Vista previa del acta',
-    },
-    incomplete: {
-      title: {
-        one: 'Faltan datos en %{count} tarjeta',
-        other: 'Faltan datos en %{count} tarjetas',
+      damaged: {
+        title: 'Algunos datos guardados están dañados',
+        message:
+          'Tus partidos están a salvo. Puedes continuar sin los siguientes elementos y luego importar una copia de seguridad en Ajustes.',
       },
-      player: 'Añade el nombre',
-      offence: 'Añade la infracción',
-      playerAndOffence: 'Añade el nombre y la infracción',
-      showAll: 'Mostrar todo',
-      review: 'Añadir datos',
+      newer: {
+        title: 'Actualiza Refdial',
+        message:
+          'Los siguientes elementos se guardaron con una versión más reciente de Refdial. Actualiza la app para abrirlos. No se ha eliminado nada.',
+      },
+      continue: 'Continuar sin ellos',
+      confirmTitle: '¿Continuar sin ellos?',
+      confirmMessage: 'Estos elementos se restablecerán. Tus partidos no se ven afectados.',
+      confirm: 'Continuar',
+      continueFailed: 'No funcionó. Libera espacio en el teléfono y vuelve a intentarlo.',
     },
-    preview: {
-      title: 'Vista previa',
-      page: 'Vista previa del acta del partido',
-      zoomHint: 'A4 · Pellizca para ampliar',
-      share: 'Compartir PDF',
-      printFailed: 'No se pudo crear el PDF. Libera espacio en el teléfono y vuelve a intentarlo.',
-      shareFailed:
-        'No se pudo compartir el PDF. El acta está guardada, así que puedes volver a intentarlo.',
+    slices: {
+      settings: 'Ajustes',
+      presets: 'Preajustes y plantillas',
+      entitlement: 'Estado de la suscripción',
+      replays: 'Repeticiones',
+      watch: 'Estado del reloj',
     },
-    locked: {
-      title: 'Las actas requieren suscripción',
-      message:
-        'Suscríbete para convertir cualquier partido en un acta A4, lista para firmar y enviar.',
-    },
-  },
-  card: {
-    title: 'Imagen para redes',
-    preview: 'Vista previa de la imagen',
-    share: 'Compartir imagen',
-    options: {
-      score: 'Mostrar el marcador',
-      scoreHint: 'Desactívalo en partidos de menores',
-      names: 'Mostrar los nombres de los goleadores',
-      namesHint: 'Cualquiera que vea la imagen podrá leerlos',
-    },
-    privacy: 'La imagen nunca muestra coordenadas ni tu frecuencia cardíaca.',
-    figures: {
-      distance: 'Distancia',
-      sprints: 'Sprints',
-      cards: 'Tarjetas',
-      format: 'Formato',
-      teamSize: 'Jugadores por equipo',
-    },
-    moreGoals: { one: '+%{count} gol más', other: '+%{count} goles más' },
-    workoutFailed: 'No se pudo leer tu actividad, así que la imagen no tiene mapa de calor.',
-    captureFailed:
-      'No se pudo crear la imagen. Libera espacio en el teléfono y vuelve a intentarlo.',
-    shareFailed: 'No se pudo compartir la imagen. Vuelve a intentarlo.',
-    locked: {
-      title: 'Las imágenes requieren suscripción',
-      message:
-        'Suscríbete para compartir cualquier partido como imagen, con el resultado y tu mapa de calor.',
-    },
-  },
-  replay: {
-    title: 'Repetición',
-    play: 'Reproducir',
-    pause: 'Pausar',
-    playAgain: 'Volver a ver',
-    position: 'Posición en la repetición',
-    pitch: 'Campo con los dos equipos y sus goles',
-    availableUntil: 'Disponible hasta: %{day}, %{time}. Las posiciones son ilustrativas.',
-    kickoff: 'Saque inicial',
-    goal: '¡Gol!',
-    ownGoal: 'Autogol',
-    penaltyGoal: '¡Gol de penalti!',
-    penaltyMinute: '%{minute} (pen.)',
-    ownGoalMinute: '%{minute} (a. g.)',
-    shootout: 'Tanda de penaltis',
-    kickScored: 'Gol',
-    kickMissed: 'Fallado',
-    result: {
-      win: 'Ganador: %{team}',
-      shootoutWin: 'Ganador en penaltis: %{team}',
-      draw: 'Empate',
-      goalless: 'Empate sin goles',
-      unrecorded: 'No se registró el marcador',
-    },
-    create: 'Crear de nuevo',
-    expired: {
-      title: 'Vídeo caducado: créalo de nuevo',
-      message:
-        'La repetición se guarda 24 horas. El partido sigue aquí, así que crear otra es cosa de un momento.',
-    },
-    unreadable: {
-      title: 'No se pudo abrir esta repetición',
-      message:
-        'Su archivo falta o está dañado. El partido sigue aquí, así que puedes crearla de nuevo.',
-    },
-    failed: {
-      title: 'No se pudo crear la repetición',
-      message: 'Libera espacio en el teléfono y vuelve a intentarlo.',
-    },
-    locked: {
-      title: 'Las repeticiones requieren suscripción',
-      message: 'Suscríbete para volver a ver cualquier partido, gol a gol.',
+    notice: {
+      diskFull:
+        'El teléfono está lleno y puede que tus últimos cambios no se hayan guardado. Libera espacio y vuelve a intentarlo. Hasta entonces, el reloj conserva los partidos nuevos.',
+      failed:
+        'Puede que tus últimos cambios no se hayan guardado. Vuelve a intentarlo y reinicia el teléfono si sigue fallando. Hasta entonces, el reloj conserva los partidos nuevos.',
+      incomplete: 'No se pudieron cargar tus partidos anteriores. No se ha eliminado nada.',
+      retrySucceeded: 'Todo vuelve a funcionar',
+      retryFailed: 'Sigue sin funcionar. Libera espacio o reinicia el teléfono.',
+      damaged: {
+        one: '%{count} partido está dañado y no se puede abrir. Importa una copia de seguridad en Ajustes para recuperarlo. Tus otros partidos no se ven afectados.',
+        other:
+          '%{count} partidos están dañados y no se pueden abrir. Importa una copia de seguridad en Ajustes para recuperarlos. Tus otros partidos no se ven afectados.',
+      },
+      remove: 'Quitar de la lista',
+      removeTitle: '¿Quitar los partidos dañados?',
+      removeMessage: 'Podrás recuperarlos más tarde desde una copia de seguridad.',
     },
   },
 }
