@@ -1,5 +1,5 @@
 import { getBreak } from './breaks'
-import { getClocks, getCurrentPeriod } from './clocks'
+import { getClocks, getCurrentPeriod, getElapsedSec } from './clocks'
 import { MS_PER_SECOND, SECONDS_PER_MINUTE } from './constants'
 import { getActiveSinBins } from './players'
 
@@ -72,16 +72,26 @@ export function getAlertSchedule(match, nowMs) {
   return alerts.filter(({ atMs }) => atMs > nowMs).sort((first, second) => first.atMs - second.atMs)
 }
 
+/** Returns the elapsed time up to which the period alerts have fired. They wait during a pause. */
+function getAlertedSec(match, nowMs) {
+  const period = getCurrentPeriod(match)
+  if (match.state === 'paused') return period.pauses[period.pauses.length - 1].startSec
+  return getElapsedSec(period, nowMs)
+}
+
 /**
- * Returns the kind of the latest period alert that fell due during the most recent pause, or null.
- * Call it with the match that has just resumed.
+ * Returns the kinds of the alerts that a resume or a clock correction from previousMatch to match
+ * moved into the past: the latest period alert, and the end of a sin bin.
  */
-export function getDeferredAlertKind(match, nowMs) {
-  const { pauses } = getCurrentPeriod(match)
-  const { startSec } = pauses[pauses.length - 1]
-  const clocks = getClocks(match, nowMs)
-  const dueTargets = getPeriodTargets(clocks).filter(
-    ({ elapsedSec }) => elapsedSec > startSec && elapsedSec <= clocks.elapsedSec,
+export function getOverdueAlertKinds(previousMatch, match, nowMs) {
+  const startSec = getAlertedSec(previousMatch, nowMs)
+  const endSec = getAlertedSec(match, nowMs)
+  const periodKinds = getPeriodTargets(getClocks(match, nowMs))
+    .filter(({ elapsedSec }) => elapsedSec > startSec && elapsedSec <= endSec)
+    .map(({ kind }) => kind)
+  const activeIds = getActiveSinBins(match, nowMs).map(({ id }) => id)
+  const hasSinBinEnded = getActiveSinBins(previousMatch, nowMs).some(
+    ({ id }) => !activeIds.includes(id),
   )
-  return dueTargets.pop()?.kind ?? null
+  return [...periodKinds.slice(-1), ...(hasSinBinEnded ? ['sinBinEnd'] : [])]
 }

@@ -5,9 +5,10 @@ import {
   buildRunningMatch,
   toMs,
 } from '../../test/liveMatchBuilders'
-import { getAlertSchedule, getDeferredAlertKind } from './alertSchedule'
+import { getAlertSchedule, getOverdueAlertKinds } from './alertSchedule'
+import { reopenPeriod, shiftKickoff, shortenLastPause } from './corrections'
 import { formatClock } from './minutes'
-import { adjustAddedTime, pausePlay } from './phases'
+import { adjustAddedTime, endPeriod, pausePlay, resumePlay } from './phases'
 
 function describeSchedule(match, time) {
   return getAlertSchedule(match, toMs(time)).map(
@@ -76,13 +77,39 @@ test('gives a moved target a new id', () => {
   expect(getIds(adjustAddedTime(match, 1, 0), '0:00')[3]).not.toBe(getIds(match, '0:00')[3])
 })
 
-test.each([
-  ['10:00', '11:00', null],
-  ['43:50', '44:10', 'periodWarning'],
-  ['43:50', '45:10', 'periodEnd'],
-  ['45:00', '45:10', null],
-  ['45:20', '45:40', 'addedTimeWarning'],
-])('after a pause from %s to %s, the deferred alert is %s', (startTime, endTime, expected) => {
-  const match = addPause(buildRunningMatch(), startTime, endTime)
-  expect(getDeferredAlertKind(match, toMs(endTime))).toBe(expected)
+describe('getOverdueAlertKinds', () => {
+  const pauseAt = (time, match = buildRunningMatch()) => pausePlay(match, toMs(time))
+
+  function getKindsAfter(match, time, transition, ...parameters) {
+    return getOverdueAlertKinds(match, transition(match, ...parameters, toMs(time)), toMs(time))
+  }
+
+  test.each([
+    ['10:00', '11:00', []],
+    ['43:50', '44:10', ['periodWarning']],
+    ['43:50', '45:10', ['periodEnd']],
+    ['45:00', '45:10', []],
+    ['45:20', '45:40', ['addedTimeWarning']],
+  ])('after a pause from %s to %s returns %j', (startTime, endTime, expected) => {
+    expect(getKindsAfter(pauseAt(startTime), endTime, resumePlay)).toEqual(expected)
+  })
+
+  test('returns a sin bin that ran out during a forgotten pause', () => {
+    const match = pauseAt('11:00', addEvent(buildRunningMatch(), '10:00', { type: 'sinBin' }))
+    expect(getKindsAfter(match, '21:00', shortenLastPause, 30)).toEqual(['sinBinEnd'])
+  })
+
+  test('returns the period end that a kickoff correction passes', () => {
+    expect(getKindsAfter(buildRunningMatch(), '44:30', shiftKickoff, 60)).toEqual(['periodEnd'])
+  })
+
+  test('returns the period end that a kickoff correction moves before an open pause', () => {
+    expect(getKindsAfter(pauseAt('44:30'), '44:40', shiftKickoff, 40)).toEqual(['periodEnd'])
+  })
+
+  test('returns what fell due before a period was reopened', () => {
+    const sinBinMatch = addEvent(buildRunningMatch(), '35:00', { type: 'sinBin' })
+    const match = endPeriod(sinBinMatch, toMs('44:30'))
+    expect(getKindsAfter(match, '45:10', reopenPeriod)).toEqual(['periodEnd', 'sinBinEnd'])
+  })
 })

@@ -7,7 +7,7 @@ const { matchChanged } = matchSlice.actions
 /**
  * Applies `transition(match, nowMs)` to the current match, vibrates, and returns whether the rules
  * accepted it. `getFeedback(previousMatch, match, nowMs)` may return
- * `{ vibrationKind, secondCautionNotice }` for an accepted transition.
+ * `{ vibrationKinds, secondCautionNotice }` for an accepted transition.
  */
 export function applyTransition(transition, getFeedback = () => ({})) {
   return (dispatch, getState, { clock }) => {
@@ -19,7 +19,7 @@ export function applyTransition(transition, getFeedback = () => ({})) {
       return false
     }
 
-    const { vibrationKind, secondCautionNotice } = getFeedback(
+    const { vibrationKinds = ['confirmation'], secondCautionNotice } = getFeedback(
       previousMatch,
       match,
       timeAnchor.nowMs,
@@ -32,7 +32,7 @@ export function applyTransition(transition, getFeedback = () => ({})) {
         secondCautionNotice,
       }),
     )
-    dispatch(vibrate(vibrationKind ?? 'confirmation'))
+    dispatch(vibrate(...vibrationKinds))
     return true
   }
 }

@@ -5,18 +5,19 @@ import { matchSlice, selectIsTouchLocked } from './MatchSlice'
 
 const { touchLockChanged } = matchSlice.actions
 
-/** An alert that waited during the pause takes the place of the resume confirmation. */
-function getPauseFeedback(previousMatch, match, nowMs) {
-  if (match.state === 'paused') return { vibrationKind: 'pause' }
-  if (previousMatch.state !== 'paused') return {}
-  return { vibrationKind: rules.getDeferredAlertKind(match, nowMs) ?? 'resume' }
+/** An overdue alert replaces the confirmation. */
+function getClockFeedback(previousMatch, match, nowMs) {
+  const overdueKinds = rules.getOverdueAlertKinds(previousMatch, match, nowMs)
+  if (overdueKinds.length > 0) return { vibrationKinds: overdueKinds }
+  if (match.state === previousMatch.state || previousMatch.state === 'break') return {}
+  return { vibrationKinds: [match.state === 'paused' ? 'pause' : 'resume'] }
 }
 
 export const togglePause = () =>
   applyTransition(
     (match, nowMs) =>
       match.state === 'paused' ? rules.resumePlay(match, nowMs) : rules.pausePlay(match, nowMs),
-    getPauseFeedback,
+    getClockFeedback,
   )
 
 /** `deltaMin` is a signed number of minutes. Refused if the added time would be negative. */
@@ -27,16 +28,16 @@ export const adjustAddedTime = (deltaMin) =>
 export const shortenLastPause = (pauseSec) =>
   applyTransition(
     (match, nowMs) => rules.shortenLastPause(match, pauseSec, nowMs),
-    getPauseFeedback,
+    getClockFeedback,
   )
 
 /** Adds `shiftSec`, within getKickoffShiftRange, to the elapsed time. */
 export const shiftKickoff = (shiftSec) =>
-  applyTransition((match, nowMs) => rules.shiftKickoff(match, shiftSec, nowMs))
+  applyTransition((match, nowMs) => rules.shiftKickoff(match, shiftSec, nowMs), getClockFeedback)
 
 export const endPeriod = () => applyTransition(rules.endPeriod)
 
-export const reopenPeriod = () => applyTransition(rules.reopenPeriod)
+export const reopenPeriod = () => applyTransition(rules.reopenPeriod, getClockFeedback)
 
 /** Performs the step 'period' or 'extraTime' of getNextSteps. */
 export const startNextPeriod = () => applyTransition(rules.startNextPeriod)

@@ -1,5 +1,7 @@
 import { VIBRATION_PATTERNS } from '../../../../src/match'
 
+const PATTERN_GAP_MS = 600
+
 /**
  * Calls a device service whose failure must not stop the match. Resolves to its result, or to null
  * if it throws or rejects.
@@ -12,9 +14,11 @@ export async function tryDeviceCall(call) {
   }
 }
 
-/** Plays the pattern of `kind`, a key of VIBRATION_PATTERNS, now. */
-export function vibrate(kind) {
+/** Plays the patterns of `kinds`, keys of VIBRATION_PATTERNS, now and in order. */
+export function vibrate(...kinds) {
   return (_dispatch, _getState, { alerts }) => {
-    tryDeviceCall(() => alerts.vibrate({ kind, pattern: VIBRATION_PATTERNS[kind] }))
+    // One call, because the device cancels a vibration when it starts another.
+    const pattern = kinds.flatMap((kind) => [PATTERN_GAP_MS, ...VIBRATION_PATTERNS[kind]]).slice(1)
+    tryDeviceCall(() => alerts.vibrate({ kind: kinds.join('+'), pattern }))
   }
 }

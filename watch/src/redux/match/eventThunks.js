@@ -9,7 +9,7 @@ function getSecondCautionFeedback(previousMatch, match, changedEventId) {
   const { side, playerNumber, playerName } = secondCaution
   const previousEvent = rules.findEvent(previousMatch, changedEventId)
   return {
-    vibrationKind: 'secondCaution',
+    vibrationKinds: ['secondCaution'],
     secondCautionNotice: { side, playerNumber, playerName, changedEventId, previousEvent },
   }
 }

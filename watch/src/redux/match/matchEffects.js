@@ -1,14 +1,24 @@
+import { shallowEqual } from 'react-redux'
+
 import { createLocalization, resolveLanguage } from '../../../../src/i18n'
 import { applySubscription, getAlertSchedule, VIBRATION_PATTERNS } from '../../../../src/match'
 import { translations } from '../../translations'
 import { selectEntitlement, selectWatchSettings } from '../PhoneSlice'
 import { tryDeviceCall } from './deviceCalls'
 import { saveFinishedMatch } from './finishThunks'
-import { matchSlice, selectIsMatchInProgress, selectMatch, selectMatchState } from './MatchSlice'
+import {
+  matchSlice,
+  selectIsMatchInProgress,
+  selectMatch,
+  selectMatchState,
+  selectTimeAnchor,
+} from './MatchSlice'
 import { readTimeAnchor, startTimeAnchorChecks } from './matchTime'
 import { readIsSubscribed } from './setupThunks'
 
 const { subscriptionApplied } = matchSlice.actions
+
+const selectLanguage = (state) => selectWatchSettings(state).language
 
 function syncSubscription() {
   return (dispatch, getState, { clock }) => {
@@ -26,10 +36,7 @@ function syncSession() {
     }
     const { t } = createLocalization({
       translations,
-      language: resolveLanguage(
-        selectWatchSettings(getState()).language,
-        locale.getLanguageCodes(),
-      ),
+      language: resolveLanguage(selectLanguage(getState()), locale.getLanguageCodes()),
       regionCode: locale.getRegionCode(),
     })
     tryDeviceCall(() =>
@@ -64,12 +71,12 @@ function syncAlertSchedule() {
   }
 }
 
-/** Each effect runs at start-up and whenever its selector's result changes, in this order. */
+/** Each effect runs at start-up and whenever a result of its selectors changes, in this order. */
 const EFFECTS = [
-  { selectInput: selectEntitlement, createThunk: syncSubscription },
-  { selectInput: selectIsMatchInProgress, createThunk: syncSession },
-  { selectInput: selectIsMatchInProgress, createThunk: syncRecording },
-  { selectInput: selectMatch, createThunk: syncAlertSchedule },
+  { selectors: [selectEntitlement], createThunk: syncSubscription },
+  { selectors: [selectIsMatchInProgress, selectLanguage], createThunk: syncSession },
+  { selectors: [selectIsMatchInProgress], createThunk: syncRecording },
+  { selectors: [selectMatch, selectTimeAnchor], createThunk: syncAlertSchedule },
 ]
 
 /**
@@ -82,9 +89,9 @@ export function startMatchEffects(subscribe) {
 
     function runChangedEffects() {
       for (const effect of EFFECTS) {
-        const input = effect.selectInput(getState())
-        if (input === lastInputs.get(effect)) continue
-        lastInputs.set(effect, input)
+        const inputs = effect.selectors.map((selector) => selector(getState()))
+        if (shallowEqual(inputs, lastInputs.get(effect))) continue
+        lastInputs.set(effect, inputs)
         dispatch(effect.createThunk())
       }
     }

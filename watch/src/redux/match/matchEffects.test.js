@@ -2,13 +2,17 @@ import { getClocks } from '../../../../src/match'
 import { FREE_ENTITLEMENT } from '../../../../src/schemas'
 import { ACTIVE_ENTITLEMENT, launchWatchStore } from '../../../../test/launchWatchStore'
 import { buildPreset } from '../../../../test/matchBuilders'
+import { translations } from '../../translations'
+import { phoneSlice } from '../PhoneSlice'
 import {
   discardMatch,
   kickOff,
   markHintSeen,
   prepareMatch,
+  recordEvent,
   selectCanRecordEvents,
   selectIsHintSeen,
+  shortenLastPause,
   togglePause,
 } from '.'
 
@@ -54,6 +58,31 @@ describe('match time', () => {
   })
 })
 
+describe('a reboot that resets the wall clock to an earlier year', () => {
+  const RESET_MS = 17 * 365 * 24 * HOUR_MS
+
+  async function rebootAndSetClock() {
+    const watch = await launchRunningMatch()
+    await watch.advanceTime(70_000)
+    watch.clock.reboot()
+    watch.clock.shiftWallClock(-RESET_MS)
+    await watch.restart()
+    await watch.advanceTime(10_000)
+    watch.clock.shiftWallClock(RESET_MS)
+    return watch
+  }
+
+  test('loses no match time once the clock is set', async () => {
+    expect(getElapsedSec(await rebootAndSetClock())).toBe(80)
+  })
+
+  test('does not delay the period end', async () => {
+    const watch = await rebootAndSetClock()
+    await watch.advanceTime(40_000)
+    expect(watch.getVibrationKinds()).toEqual(['periodWarning', 'periodEnd'])
+  })
+})
+
 describe('alerts', () => {
   test('are not repeated by a restart', async () => {
     const watch = await launchRunningMatch()
@@ -80,6 +109,20 @@ describe('alerts', () => {
     expect(watch.getVibrationKinds()).toEqual(['pause', 'pauseReminder', 'periodEnd'])
   })
 
+  test('that a correction makes overdue play one after another', async () => {
+    const watch = await launchWatchStore()
+    await watch.dispatch(prepareMatch(buildPreset({ periodMin: 2, sinBinMin: 1 })))
+    await watch.dispatch(kickOff())
+    await watch.dispatch(recordEvent({ type: 'sinBin', side: 'home' }))
+    await watch.dispatch(togglePause())
+    await watch.advanceTime(70_000)
+    await watch.dispatch(shortenLastPause(0))
+    expect(watch.alerts.vibrations.at(-1)).toMatchObject({
+      kind: 'periodWarning+sinBinEnd',
+      pattern: [450, 200, 450, 600, 150, 120, 150, 120, 700],
+    })
+  })
+
   test('stop when the match is discarded', async () => {
     const watch = await launchRunningMatch()
     await watch.dispatch(discardMatch())
@@ -93,6 +136,12 @@ describe('the session and the recorder', () => {
     const watch = await launchRunningMatch()
     expect(watch.alerts.getSession().title).toBe('Refdial')
     expect(watch.workoutRecorder.isRecording(watch.getMatch().id)).toBe(true)
+  })
+
+  test('show the notification in a language chosen during the match', async () => {
+    const watch = await launchRunningMatch()
+    await watch.dispatch(phoneSlice.actions.settingsReceived({ language: 'es' }))
+    expect(watch.alerts.getSession().text).toBe(translations.es.session.text)
   })
 
   test('end when the match is discarded', async () => {
