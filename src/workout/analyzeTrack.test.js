@@ -32,6 +32,11 @@ describe('distance', () => {
     expect(analyzePoints(addNoise(buildRun([0, 600]))).distanceM).toBeLessThan(40)
   })
 
+  test('includes a slow walk that is recorded for only 4 s at a time', () => {
+    const points = buildRun([0.25, 400]).filter(({ t }) => t % 100 <= 4)
+    expect(analyzePoints(points).distanceM).toBe(4)
+  })
+
   test('does not depend on the sampling interval', () => {
     const points = buildRun([3, 100]).filter(({ t }) => t % 5 === 0 || t % 7 === 0)
     expect(analyzePoints(points).distanceM).toBe(300)

@@ -13,6 +13,8 @@ const MAX_RECEIVER_STEP_SEC = 5
 const MIN_RECEIVER_SPEED_MPS = 0.3
 
 const STATIONARY_WINDOW_SEC = 8
+// Between two signal gaps, a slow walk can stay within the radius for a shorter time.
+const MIN_STATIONARY_SPAN_SEC = 12
 const STATIONARY_RADIUS = { baseM: 1.5, perNoiseMps: 4 }
 const NEIGHBOR_WEIGHT = { base: 0.08, perNoiseMps: 0.18, max: 1 / 3 }
 
@@ -35,10 +37,14 @@ function estimateNoiseMps(steps) {
 function isStationary({ start, end, startIndex }, points, noiseMps) {
   const radiusM = STATIONARY_RADIUS.baseM + STATIONARY_RADIUS.perNoiseMps * noiseMps
   // Samples are about 1 s apart or more, so the index range covers the time window.
-  return points
+  const windowPoints = points
     .slice(Math.max(0, startIndex - STATIONARY_WINDOW_SEC), startIndex + STATIONARY_WINDOW_SEC + 1)
     .filter((point) => point === end || Math.abs(point.t - start.t) <= STATIONARY_WINDOW_SEC)
-    .every((point) => getDistance(point, start) <= radiusM)
+  const spanSec = windowPoints[windowPoints.length - 1].t - windowPoints[0].t
+  return (
+    spanSec >= MIN_STATIONARY_SPAN_SEC &&
+    windowPoints.every((point) => getDistance(point, start) <= radiusM)
+  )
 }
 
 /** Returns the receiver's Doppler speed, or null if the step has no usable one. */
