@@ -130,10 +130,10 @@ export function EventFields({ form, match, event }) {
         tileStyle={styles.teamTile}
         onChange={(side) => setValues({ side })}
       />
+      <OffenceSection values={values} setValues={setValues} />
       <TimeSection control={form.control} match={match} event={event} isPlayOnly={isGoal} />
       {isGoal && <GoalSection values={values} preset={preset} setValues={setValues} />}
       <PeopleSections form={form} values={values} squad={preset.squad} setValues={setValues} />
-      <OffenceSection values={values} setValues={setValues} />
     </>
   )
 }

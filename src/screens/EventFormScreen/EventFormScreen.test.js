@@ -84,6 +84,28 @@ test('explains a minute that was not played', async () => {
   expect(screen.getByText('Enter a minute from 1 to 90, or 90+2 for added time')).toBeOnTheScreen()
 })
 
+describe('in a match abandoned at 67′', () => {
+  const abandonment = { periodIndex: 1, clockSec: 1300, matchPhase: 'play', reason: '' }
+
+  test.each(['68', '90+1', '95'])('refuses minute %s', async (minute) => {
+    await openNewEvent({ abandonment })
+
+    await typeText('Minute', minute)
+    await tapLabel('Save')
+
+    expect(screen.getByText('Match abandoned at 67′')).toBeOnTheScreen()
+  })
+
+  test('accepts minute 67', async () => {
+    await openNewEvent({ abandonment })
+
+    await typeText('Minute', '67')
+    await tapLabel('Save')
+
+    expect(screen.getByTestId('match-score')).toHaveTextContent('1–0')
+  })
+})
+
 test('asks before discarding a change', async () => {
   await openGoal()
 

@@ -6,7 +6,7 @@ import {
   SECONDS_PER_MINUTE,
 } from '../../match'
 
-const MINUTE_PATTERN = /^(\d{1,3})['′’]?(?:\+(\d{1,3})['′’]?)?$/
+const MINUTE_PATTERN = /^(\d{1,3})['′’]?(?:\+(\d{1,2})['′’]?)?$/
 
 /** Returns the nominal last minute of each period that was played, such as [45, 90]. */
 export function getPeriodEndMinutes({ periods, presetSnapshot: preset }) {
@@ -21,9 +21,16 @@ export function formatMinuteText(event, preset) {
   return addedMinute > 0 ? `${minute}+${addedMinute}` : String(minute)
 }
 
+function isAfterAbandonment({ periodIndex, clockSec }, { abandonment }) {
+  if (abandonment?.matchPhase !== 'play' || abandonment.periodIndex !== periodIndex) return false
+  const getMinuteIndex = (timeSec) => Math.floor(timeSec / SECONDS_PER_MINUTE)
+  return getMinuteIndex(clockSec) > getMinuteIndex(abandonment.clockSec)
+}
+
 /**
- * Returns { periodIndex, clockSec } for "32" or "45+2", or { error } with 'format', 'range' or
- * 'addedTime'. clockSec is the last second of the minute, so the event follows those recorded in it.
+ * Returns { periodIndex, clockSec } for "32" or "45+2", or { error } with 'format', 'range',
+ * 'addedTime' or 'abandoned'. clockSec is the last second of the minute, so the event follows those
+ * recorded in it.
  */
 export function parseMinuteText(text, match) {
   const groups = MINUTE_PATTERN.exec(normalizeNumberText(text))
@@ -32,10 +39,12 @@ export function parseMinuteText(text, match) {
   const addedMinute = Number(groups[2] ?? 0)
   const endMinutes = getPeriodEndMinutes(match)
   const periodIndex = endMinutes.findIndex((endMinute) => minute <= endMinute)
-  if (minute === 0 || periodIndex === -1) return { error: 'range' }
+  if (minute === 0) return { error: 'range' }
+  if (periodIndex === -1) return { error: match.abandonment ? 'abandoned' : 'range' }
   if (addedMinute > 0 && minute !== endMinutes[periodIndex]) return { error: 'addedTime' }
   const periodMinute = minute + addedMinute - getPeriodStartMin(periodIndex, match.presetSnapshot)
-  return { periodIndex, clockSec: periodMinute * SECONDS_PER_MINUTE - 1 }
+  const time = { periodIndex, clockSec: periodMinute * SECONDS_PER_MINUTE - 1 }
+  return isAfterAbandonment(time, match) ? { error: 'abandoned' } : time
 }
 
 /** Returns the value of the phase field: 'play', or a phase with its period, such as 'break:0'. */

@@ -5,7 +5,7 @@ import {
   createTextFieldSchema,
   parsePlayerNumber,
 } from '../../components'
-import { CAUTION_OFFENCES, createEvent, SENDING_OFF_OFFENCES } from '../../match'
+import { CAUTION_OFFENCES, createEvent, formatEventMinute, SENDING_OFF_OFFENCES } from '../../match'
 import { eventSchema, MAX_LENGTHS } from '../../schemas'
 import {
   formatMinuteText,
@@ -65,6 +65,10 @@ function resetHiddenValues(values) {
 function getMinuteError({ phase, minute }, match, t) {
   const { error } = phase === 'play' ? parseMinuteText(minute, match) : {}
   if (!error) return null
+  if (error === 'abandoned') {
+    const lastMinute = formatEventMinute(match.abandonment, match.presetSnapshot)
+    return t('report.result.abandonedAt', { minute: lastMinute })
+  }
   const endMinutes = getPeriodEndMinutes(match)
   return t(`eventForm.errors.minute.${error}`, {
     firstEnd: endMinutes[0],
