@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { buildEvent, buildKicks, buildMatch } from '../../../test/matchBuilders'
 import { launchPhone, longPressTestId, tapLabel, tapTestId } from '../../../test/phoneActions'
@@ -60,6 +61,18 @@ test('turns a second caution into a caution when the first is deleted', async ()
   expect(screen.getByTestId('event-card-2')).toHaveAccessibleName('16′, Riverside, Caution, No. 4')
 })
 
+test('announces the score when an edit changes it', async () => {
+  await openMatch({ events: [GOAL, buildEvent({ side: 'away' })] })
+
+  await longPressTestId('event-goal-1')
+  await tapLabel('Delete event')
+  await tapLabel('Delete')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Riverside 0, Oakfield 1',
+  )
+})
+
 test('returns to the list after the match is deleted', async () => {
   await openMatch()
 
@@ -85,14 +98,33 @@ test('opens the match when a retry succeeds', async () => {
   expect(screen.getByTestId('match-score')).toHaveTextContent('1–0')
 })
 
-test('locks an open earlier match when the subscription lapses', async () => {
-  const earlierMatch = buildMatch({ id: 'match-2', startedAt: '2026-12-19T14:00:00.000Z' })
-  const { environment } = await launchPhone({ matches: [buildMatch(), earlierMatch] })
-  await tapTestId('match-match-2')
+describe('when the subscription lapses', () => {
+  async function openMatchAndLapse(matchId) {
+    const earlierMatch = buildMatch({ id: 'match-2', startedAt: '2026-12-19T14:00:00.000Z' })
+    const { environment } = await launchPhone({ matches: [buildMatch(), earlierMatch] })
+    await tapTestId(`match-${matchId}`)
+    await act(async () => environment.phone.billing.setSubscription('expired'))
+  }
 
-  await act(async () => environment.phone.billing.setSubscription('expired'))
+  test('an open earlier match hides its score', async () => {
+    await openMatchAndLapse('match-2')
 
-  expect(screen.queryByTestId('match-score')).toBeNull()
+    expect(screen.queryByTestId('match-score')).toBeNull()
+  })
+
+  test('an open earlier match leads to the paywall', async () => {
+    await openMatchAndLapse('match-2')
+
+    await tapLabel('See plans')
+
+    expect(screen.getByLabelText(/Restore/)).toBeOnTheScreen()
+  })
+
+  test('the latest match keeps its score', async () => {
+    await openMatchAndLapse('match-1')
+
+    expect(screen.getByTestId('match-score')).toBeOnTheScreen()
+  })
 })
 
 describe('free user', () => {

@@ -1,13 +1,16 @@
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useRef } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
 import { getTeamName, Kit } from '../../components'
 import { useI18n } from '../../i18n'
-import { getPeriodScores, getShootoutStatus } from '../../match'
-import { useThemedStyles } from '../../theme'
+import { getPeriodScores, getShootoutStatus, SIDES } from '../../match'
+import { FONT_FAMILIES, useThemedStyles } from '../../theme'
 
 // The scoreboard does not scroll, so larger text must leave room for the tabs below it.
 const MAX_FONT_SCALE = 1.3
+// At 320 dp, a longer name needs the condensed typeface to keep its words whole.
+const MAX_REGULAR_NAME_LENGTH = 12
 
 function getCaption(match, { t, format }) {
   if (match.abandonment) return t('matchDetail.header.abandoned')
@@ -28,9 +31,27 @@ function getScoreVariant({ isScoreRecorded, homeScore, awayScore }) {
   return hasTwoDigits ? 'displayMedium' : 'displayLarge'
 }
 
+/** The score changes while a form covers this screen, where a live region would stay silent. */
+function useScoreAnnouncement(match) {
+  const { t } = useI18n()
+  const result = SIDES.map(
+    (side) => `${getTeamName(match.presetSnapshot, side, t)} ${match[`${side}Score`]}`,
+  ).join(', ')
+  const score = `${match.homeScore}:${match.awayScore}`
+  const previousScoreRef = useRef(score)
+
+  useEffect(() => {
+    if (score !== previousScoreRef.current) AccessibilityInfo.announceForAccessibility(result)
+    previousScoreRef.current = score
+  }, [score, result])
+}
+
 function Team({ preset, side }) {
   const { t } = useI18n()
   const styles = useThemedStyles(createStyles)
+  const isCondensed = [preset.homeName, preset.awayName].some(
+    (name) => name.length > MAX_REGULAR_NAME_LENGTH,
+  )
   return (
     <View style={styles.team}>
       <Kit colors={preset[`${side}Colors`]} size={48} />
@@ -38,7 +59,7 @@ function Team({ preset, side }) {
         variant="titleSmall"
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.text}
+        style={[styles.text, isCondensed && styles.condensedName]}
       >
         {getTeamName(preset, side, t)}
       </Text>
@@ -50,13 +71,13 @@ export function Scoreboard({ match }) {
   const { t, format } = useI18n()
   const styles = useThemedStyles(createStyles)
   const caption = getCaption(match, { t, format })
+  useScoreAnnouncement(match)
   return (
     <View style={styles.scoreboard}>
       <Team preset={match.presetSnapshot} side="home" />
       <View style={styles.result}>
         <Text
           variant={getScoreVariant(match)}
-          aria-live="polite"
           maxFontSizeMultiplier={1}
           style={[styles.text, styles.score]}
           testID="match-score"
@@ -82,6 +103,7 @@ const createStyles = (colors) =>
     team: { flex: 1, alignItems: 'center', gap: 6, paddingTop: 2 },
     result: { alignItems: 'center', minWidth: '28%', maxWidth: '44%' },
     text: { maxWidth: '100%', textAlign: 'center', color: colors.onAppBar },
+    condensedName: { fontFamily: FONT_FAMILIES.figure, fontSize: 14, letterSpacing: 0 },
     score: { marginTop: -8, lineHeight: 64, letterSpacing: 2 },
     caption: { maxWidth: '100%', textAlign: 'center', color: colors.onAppBarVariant },
   })

@@ -14,7 +14,8 @@ function canHaveShootout({ kicks, homeScore, awayScore, abandonment }) {
   return kicks.length > 0 || (homeScore === awayScore && abandonment === null)
 }
 
-function MatchForm({ match }) {
+/** `isShootoutFirst` puts the kicks at the top, for a user who came to correct one. */
+function MatchForm({ match, isShootoutFirst }) {
   const { t } = useI18n()
   const dispatch = useDispatch()
   const isSubscribed = useSelector(selectIsSubscribed)
@@ -29,8 +30,13 @@ function MatchForm({ match }) {
     return dispatch(editMatch(match.id, (storedMatch) => getMatchChanges(storedMatch, values)))
   }
 
+  const shootoutSection = isSubscribed && canHaveShootout(match) && (
+    <ShootoutSection control={control} preset={preset} />
+  )
+
   return (
     <FormScreen title={t('matches.menu.edit')} form={form} onSave={saveMatch}>
+      {isShootoutFirst && shootoutSection}
       <Section title={t('matchForm.teams')} isPadded>
         {SIDES.map((side) => (
           <View key={side} style={styles.team}>
@@ -73,18 +79,17 @@ function MatchForm({ match }) {
           contentStyle={styles.notes}
         />
       </Section>
-      {isSubscribed && canHaveShootout(match) && (
-        <ShootoutSection control={control} preset={preset} />
-      )}
+      {!isShootoutFirst && shootoutSection}
     </FormScreen>
   )
 }
 
 export function MatchFormScreen({ route }) {
+  const { matchId, isShootoutFirst } = route.params
   const { t } = useI18n()
   return (
-    <MatchLoader matchId={route.params.matchId} title={t('matches.menu.edit')}>
-      {(match) => <MatchForm match={match} />}
+    <MatchLoader matchId={matchId} title={t('matches.menu.edit')}>
+      {(match) => <MatchForm match={match} isShootoutFirst={isShootoutFirst} />}
     </MatchLoader>
   )
 }

@@ -65,6 +65,15 @@ test('stays open with an explanation when kicks follow the deciding kick', async
   expect(screen.getByText(/The shoot-out is decided at kick 6/)).toBeOnTheScreen()
 })
 
+test('starts with the shoot-out when it is opened from the kicks', async () => {
+  await launchPhone({ matches: [buildMatch({ kicks: buildKicks('10 10 10') })] })
+  await tapTestId('match-match-1')
+
+  await tapTestId('shootout-kicks')
+
+  expect(screen.getAllByRole('heading')[1]).toHaveTextContent('Penalty shoot-out')
+})
+
 test('offers a free user no shoot-out kicks', async () => {
   await openForm({}, { subscription: 'free' })
 

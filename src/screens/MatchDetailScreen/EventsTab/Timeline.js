@@ -23,7 +23,7 @@ export function Timeline({ match }) {
   }
 
   function editKicks() {
-    navigation.navigate('MatchForm', { matchId: match.id })
+    navigation.navigate('MatchForm', { matchId: match.id, isShootoutFirst: true })
   }
 
   return (
