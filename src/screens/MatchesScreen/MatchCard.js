@@ -77,11 +77,10 @@ function TeamRow({ summary, side }) {
 export const MatchCard = memo(function MatchCard({ summary, onPress, onLongPress }) {
   const { t, format } = useI18n()
   const styles = useThemedStyles(createStyles)
-  const caption = [
-    format.date(summary.startedAt, 'weekdayAndDay'),
-    getCompetitionName(summary, t),
-    getOutcomeNote(summary, t),
-  ].filter(Boolean)
+  const details = [getCompetitionName(summary, t), getOutcomeNote(summary, t)].filter(Boolean)
+  // A long competition name truncates the caption, and nothing else shows an abandonment.
+  if (summary.isAbandoned) details.reverse()
+  const caption = [format.date(summary.startedAt, 'weekdayAndDay'), ...details]
 
   return (
     <TouchableRipple

@@ -61,6 +61,13 @@ test('shows the shoot-out tally beside the score', async () => {
   expect(screen.getByText('0 (3)')).toBeOnTheScreen()
 })
 
+test('names an abandonment before the competition, which may be truncated', async () => {
+  const abandonment = { periodIndex: 1, clockSec: 1300, matchPhase: 'play', reason: '' }
+  await launchPhone({ matches: [buildMatch({ abandonment })] })
+
+  expect(screen.getByText('Sat 9 · abandoned · County Cup')).toBeOnTheScreen()
+})
+
 test('shows no score for a match without a recorded one', async () => {
   await launchPhone({ matches: [buildMatch({ isScoreRecorded: false })] })
 
@@ -124,6 +131,14 @@ test.each([
   await act(async () => environment.connection.setStatus(status))
 
   expect(screen.getByTestId('phone-watch-status')).toHaveAccessibleName(expectedLabel)
+})
+
+test('asks for an update after a message from a newer watch app', async () => {
+  const { environment } = await launchPhone({ matches })
+
+  await act(() => environment.connection.watchChannel.send('{"schemaVersion":99}\n{}'))
+
+  expect(screen.getByText(/^Your watch has a newer version of Refdial/)).toBeOnTheScreen()
 })
 
 describe('free user', () => {

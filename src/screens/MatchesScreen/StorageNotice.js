@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { ConfirmationDialog, InlineNotice, showErrorToast, showToast } from '../../components'
+import { ConfirmationDialog, InlineNotice, showErrorToast } from '../../components'
+import { useStorageRetryAction } from '../../components/useStorageRetryAction'
 import { useI18n } from '../../i18n'
 import {
   quarantineDamagedMatches,
-  retryStorage,
   selectDamagedMatchIds,
   selectHasMatchIndexFailed,
   selectWriteFailure,
@@ -13,24 +13,8 @@ import {
 
 function FailureNotice({ failure }) {
   const { t } = useI18n()
-  const dispatch = useDispatch()
-  const [isRetrying, setIsRetrying] = useState(false)
-
-  async function retry() {
-    setIsRetrying(true)
-    const isWorking = await dispatch(retryStorage())
-    setIsRetrying(false)
-    if (isWorking) showToast(t('storage.notice.retrySucceeded'))
-    else showErrorToast(t('storage.notice.retryFailed'))
-  }
-
-  return (
-    <InlineNotice
-      tone="error"
-      message={t(`storage.notice.${failure}`)}
-      action={{ label: t('common.actions.retry'), isLoading: isRetrying, onPress: retry }}
-    />
-  )
+  const retryAction = useStorageRetryAction()
+  return <InlineNotice tone="error" message={t(`storage.notice.${failure}`)} action={retryAction} />
 }
 
 function DamagedMatchesNotice({ count }) {

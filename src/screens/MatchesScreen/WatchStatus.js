@@ -30,7 +30,7 @@ export function WatchStatus({ watchState }) {
         testID="phone-watch-status"
       >
         <View style={styles.row}>
-          <Icon source={isConnected ? 'watch' : 'watch-vibrate-off'} size={18} color={color} />
+          <Icon source="watch" size={18} color={color} />
           <Text variant="bodyMedium" aria-live="polite" style={[styles.label, { color }]}>
             {label}
           </Text>

@@ -20,12 +20,18 @@ function getScoreFigures(totals, formatMeasure, t) {
   ]
 }
 
-function Averages({ totals }) {
+export function SeasonAverages({ totals }) {
   const { t, format } = useI18n()
   const styles = useThemedStyles(createStyles)
   const { distanceUnit } = useSelector(selectSettings)
-  const formatAverage = ({ average }) => (average === null ? NO_VALUE : format.number(average, 1))
   const averageM = totals.distanceM.average
+
+  function formatAverage({ average }) {
+    if (average === null) return NO_VALUE
+    // One sending-off in a season must not read as none.
+    return format.number(average, average > 0 && average < 0.1 ? 2 : 1)
+  }
+
   const figures = [
     ...getScoreFigures(totals, formatAverage, t),
     { label: t('stats.sinBins'), value: formatAverage(totals.sinBins) },
@@ -62,12 +68,9 @@ export function SeasonTotals({ totals }) {
     { label: t('stats.officialCards'), value: format.number(totals.officialCardCount) },
   ]
   return (
-    <>
-      <Section title={t('stats.season')} isPadded>
-        <FigureGrid figures={isSubscribed ? [...freeFigures, ...subscriberFigures] : freeFigures} />
-      </Section>
-      {isSubscribed && <Averages totals={totals} />}
-    </>
+    <Section title={t('stats.season')} isPadded>
+      <FigureGrid figures={isSubscribed ? [...freeFigures, ...subscriberFigures] : freeFigures} />
+    </Section>
   )
 }
 

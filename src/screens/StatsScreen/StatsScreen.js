@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import {
   AppBar,
@@ -8,14 +8,15 @@ import {
   ScrollContent,
   useSubscriptionGate,
 } from '../../components'
+import { useStorageRetryAction } from '../../components/useStorageRetryAction'
 import { useI18n } from '../../i18n'
-import { retryStorage, selectAreAllYearsLoaded, selectHasMatchIndexFailed } from '../../redux'
+import { selectAreAllYearsLoaded, selectHasMatchIndexFailed } from '../../redux'
 import { getTotals } from '../../stats'
 import { MonthCard } from './MonthCard'
 import { MonthChart } from './MonthChart'
 import { OffenceChart } from './OffenceChart'
 import { SeasonPicker } from './SeasonPicker'
-import { SeasonTotals } from './SeasonTotals'
+import { SeasonAverages, SeasonTotals } from './SeasonTotals'
 import { useSeason } from './useSeason'
 
 function SeasonStats({ seasonMonths, currentMonth }) {
@@ -31,12 +32,14 @@ function SeasonStats({ seasonMonths, currentMonth }) {
       />
     )
   }
+  const totals = getTotals(summaries)
   return (
     <>
-      <SeasonTotals totals={getTotals(summaries)} />
+      <SeasonTotals totals={totals} />
       {isSubscribed ? (
         <>
           <MonthChart seasonMonths={seasonMonths} currentMonth={currentMonth} />
+          <SeasonAverages totals={totals} />
           <OffenceChart summaries={summaries} />
         </>
       ) : (
@@ -51,21 +54,24 @@ function SeasonStats({ seasonMonths, currentMonth }) {
   )
 }
 
+function LoadFailure() {
+  const { t } = useI18n()
+  const retryAction = useStorageRetryAction()
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('stats.failed.title')}
+      message={t('stats.failed.message')}
+      action={retryAction}
+    />
+  )
+}
+
 function StatsContent({ season }) {
   const { t } = useI18n()
-  const dispatch = useDispatch()
   const areAllYearsLoaded = useSelector(selectAreAllYearsLoaded)
   const hasIndexFailed = useSelector(selectHasMatchIndexFailed)
-  if (hasIndexFailed) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('stats.failed.title')}
-        message={t('stats.failed.message')}
-        action={{ label: t('common.actions.retry'), onPress: () => dispatch(retryStorage()) }}
-      />
-    )
-  }
+  if (hasIndexFailed) return <LoadFailure />
   if (!areAllYearsLoaded) return <LoadingState />
   if (!season.hasMatches) {
     return (

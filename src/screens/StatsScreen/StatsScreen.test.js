@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { buildEvent, buildMatch } from '../../../test/matchBuilders'
 import { launchPhone, tapLabel, tapTestId } from '../../../test/phoneActions'
+import { advanceTime, renderApps } from '../../../test/renderApps'
 
 const MATCHES = [
   buildMatch({ events: [buildEvent(), buildEvent({ type: 'yellow', offence: 'dissent' })] }),
@@ -10,6 +11,8 @@ const MATCHES = [
   buildMatch({ id: 'match-4', startedAt: '2026-03-14T14:00:00.000Z' }),
   buildMatch({ id: 'match-5', startedAt: '2026-03-07T14:00:00.000Z' }),
 ]
+
+const LONG_SEASON = Array.from({ length: 30 }, (_, index) => buildMatch({ id: `match-${index}` }))
 
 async function openStats(options) {
   await launchPhone({ matches: MATCHES, ...options })
@@ -47,6 +50,13 @@ test('averages goals over the matches with a recorded score', async () => {
   expect(screen.getByLabelText('Goals: 0.5')).toBeOnTheScreen()
 })
 
+test('shows one sending-off in 31 matches as 0.03 per match', async () => {
+  const match = buildMatch({ id: 'match-red', events: [buildEvent({ type: 'red' })] })
+  await openStats({ matches: [...LONG_SEASON, match] })
+
+  expect(screen.getByLabelText('Sent off: 0.03')).toBeOnTheScreen()
+})
+
 test('describes the month chart in text', async () => {
   await openStats()
 
@@ -63,6 +73,45 @@ test('says what will appear when there is no match', async () => {
   await openStats({ matches: [] })
 
   expect(screen.getByText('Your season starts here')).toBeOnTheScreen()
+})
+
+describe('while the earlier years are read', () => {
+  /** With 30 matches, the read starts shortly after the launch. */
+  async function openStatsWithFaults(faults) {
+    const { environment } = await renderApps({ devices: ['phone'], matches: LONG_SEASON })
+    const storageFaults = Object.assign(environment.phone.keyValueStorage.faults, faults)
+    await tapTestId('tab-stats')
+    return storageFaults
+  }
+
+  test('shows no total before the read ends', async () => {
+    await openStatsWithFaults({ readDelayMs: 2000 })
+
+    expect(screen.queryAllByLabelText(/^Matches: /)).toEqual([])
+  })
+
+  test('shows the totals once the read ends', async () => {
+    await openStatsWithFaults({ readDelayMs: 2000 })
+
+    await advanceTime(2000)
+
+    expect(getMonthAndSeasonMatchCounts()).toEqual(['Matches: 30', 'Matches: 30'])
+  })
+
+  test('says so when the read fails', async () => {
+    await openStatsWithFaults({ isReadFailing: true })
+
+    expect(screen.getByText('Your stats could not be loaded')).toBeOnTheScreen()
+  })
+
+  test('shows the totals when a retry succeeds', async () => {
+    const faults = await openStatsWithFaults({ isReadFailing: true })
+    faults.isReadFailing = false
+
+    await tapLabel('Try again')
+
+    expect(getMonthAndSeasonMatchCounts()).toEqual(['Matches: 30', 'Matches: 30'])
+  })
 })
 
 describe('free user', () => {
