@@ -133,6 +133,24 @@ function setFileFaults(faults) {
     )
 }
 
+function receiveNewerMessage({ evaluateEnvironment }) {
+  return evaluateEnvironment(({ connection }) =>
+    connection.watchChannel.send('{"schemaVersion":99}\n{}'),
+  )
+}
+
+function expireSubscription({ evaluateEnvironment }) {
+  return evaluateEnvironment(({ phone }) => phone.billing.setSubscription('expired'))
+}
+
+/** The launch reads only key-value rows; the directory listing that follows has the `faults`. */
+function restartWithFileFaults(faults) {
+  return async (preview) => {
+    await setFileFaults(faults)(preview)
+    await preview.restartPhone()
+  }
+}
+
 async function receiveQuickMatch(preview) {
   const { tap, hold, endPeriod } = createWatchDriver(preview)
   await tap('quick-match', 'crown-hint-done')
@@ -175,6 +193,7 @@ export const scenes = [
     setWatchStatus({ isInstalled: false }),
     tapTestId('phone-watch-status'),
   ),
+  createScene('list-update-needed', MATCHES, receiveNewerMessage),
   createScene('list-search', MATCHES, searchMatches('harb')),
   createScene('list-search-empty', MATCHES, searchMatches('wanderers')),
   createScene('list-menu', MATCHES, holdTestId(`match-${CUP_MATCH.id}`)),
@@ -197,6 +216,7 @@ export const scenes = [
     { matches: [QUICK_MATCH], subscription: 'free' },
     openMatch(QUICK_MATCH),
   ),
+  createScene('detail-lapsed', MATCHES, openMatch(SHOOTOUT_MATCH), expireSubscription),
   createScene('detail-loading', MATCHES, setFileFaults({ readDelayMs: 60_000 }), openCupMatch),
   createScene('detail-unreadable', MATCHES, setFileFaults({ isReadFailing: true }), openCupMatch),
 
@@ -211,13 +231,7 @@ export const scenes = [
     tapLabel('common.actions.save'),
   ),
   createScene('form-match', MATCHES, openMatch(ABANDONED_MATCH), openMatchForm),
-  createScene(
-    'form-shootout',
-    MATCHES,
-    openMatch(SHOOTOUT_MATCH),
-    openMatchForm,
-    scrollToText('matchForm.shootout.removeLast'),
-  ),
+  createScene('form-shootout', MATCHES, openMatch(SHOOTOUT_MATCH), tapTestId('shootout-kicks')),
 
   createScene('stats', SEASON, openStats),
   createScene('stats-charts', SEASON, openStats, scrollToText('common.offences.delayingRestart')),
@@ -232,6 +246,14 @@ export const scenes = [
     { ...MATCHES, settings: { seasonStartMonth: 1 } },
     openStats,
     tapTestId('season-picker'),
+  ),
+  createScene('stats-loading', SEASON, restartWithFileFaults({ readDelayMs: 60_000 }), openStats),
+  createScene(
+    'stats-failed',
+    SEASON,
+    restartWithFileFaults({ isReadFailing: true }),
+    openStats,
+    scrollToText('stats.failed.title'),
   ),
   createScene('stats-free', FREE_MATCHES, openStats),
   createScene('stats-empty', {}, openStats),
