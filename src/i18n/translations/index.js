@@ -10,5 +10,6 @@ import ja from './ja'
 import ar from './ar'
 import ko from './ko'
 import zh from './zh'
+import pl from './pl'
 
-export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh }
+export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh, pl }
