@@ -11,5 +11,6 @@ import ar from './ar'
 import ko from './ko'
 import zh from './zh'
 import pl from './pl'
+import sv from './sv'
 
-export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh, pl }
+export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh, pl, sv }
