@@ -12,5 +12,6 @@ import ko from './ko'
 import zh from './zh'
 import pl from './pl'
 import sv from './sv'
+import tr from './tr'
 
-export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh, pl, sv }
+export const translations = { id, it, fr, pt, es, en, nl, de, ja, ar, ko, zh, pl, sv, tr }
