@@ -115,7 +115,7 @@ export default {
     holdToResume: 'Basılı tut: sürdür',
     holdToEnd: 'Basılı tut: devreyi bitir',
     playerCount: { one: '%{count} oyuncu', other: '%{count} oyuncu' },
-    minimum: 'En az %{minimum}',
+    minimum: 'Min. %{minimum}',
     belowMinimum: '%{minimum} oyuncudan az',
     subscribe: 'Gol ve kart kaydı için telefondan abone olun',
   },
@@ -252,7 +252,7 @@ export default {
       halfTime: 'Devre arası',
       quarterBreak: 'Ara',
       changeOfEnds: 'Saha değişimi',
-      beforeExtraTime: 'Normal süre bitti',
+      beforeExtraTime: 'Süre doldu',
       fullTime: 'Maç sonu',
     },
     ring: 'Arada geçen süre',
@@ -287,7 +287,7 @@ export default {
   },
   summary: {
     fullTime: 'Maç sonu',
-    abandoned: 'Tatil edildi · %{minute}',
+    abandoned: 'Tatil · %{minute}',
     played: '%{minutes} dk oynandı',
     cards: 'İhtar: %{cautionCount}. İhraç: %{sendingOffCount}.',
     transfer: {
