@@ -13,8 +13,8 @@ import {
 import { selectMatch, selectPresets } from '../watch/src/redux'
 import phoneFixture from './fixtures/phone-v1.json'
 import watchFixture from './fixtures/watch-v1.json'
-import { startPhoneStore } from './startPhoneStore'
-import { advanceTime, ALL_RETRIES_MS, startStores } from './startStores'
+import { startPhoneStore } from './stores/startPhoneStore'
+import { advanceTime, ALL_RETRIES_MS, startStores } from './stores/startStores'
 
 async function importBackupFixture() {
   const phone = await startPhoneStore()

@@ -1,7 +1,7 @@
 import { createExternalFile } from '../../dev/files.fake'
 import { buildEvent, buildPreset } from '../../test/matchBuilders'
-import { startPhoneStore } from '../../test/startPhoneStore'
-import { buildEncodedWorkout } from '../../test/startStores'
+import { startPhoneStore } from '../../test/stores/startPhoneStore'
+import { buildEncodedWorkout } from '../../test/stores/startStores'
 import {
   deleteMatch,
   editMatch,

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 
 import { buildMatch, buildPreset } from '../../test/matchBuilders'
-import { startPhoneStore } from '../../test/startPhoneStore'
-import { buildEncodedWorkout } from '../../test/startStores'
+import { startPhoneStore } from '../../test/stores/startPhoneStore'
+import { buildEncodedWorkout } from '../../test/stores/startStores'
 import { serializeBackup } from '../storage'
 import {
   deleteMatch,

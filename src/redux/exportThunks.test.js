@@ -1,6 +1,6 @@
 import { createExternalFile } from '../../dev/files.fake'
 import { buildMatch, buildPresetSnapshot } from '../../test/matchBuilders'
-import { startPhoneStore } from '../../test/startPhoneStore'
+import { startPhoneStore } from '../../test/stores/startPhoneStore'
 import { createLocalization } from '../i18n/createLocalization'
 import { translations } from '../i18n/translations'
 import { shareMatchFile } from './exportThunks'

@@ -1,5 +1,5 @@
 import { buildMatch } from '../../test/matchBuilders'
-import { startPhoneStore } from '../../test/startPhoneStore'
+import { startPhoneStore } from '../../test/stores/startPhoneStore'
 import {
   editMatch,
   loadMatch,

@@ -1,6 +1,6 @@
 import { buildEvent } from '../../test/matchBuilders'
-import { startPhoneStore } from '../../test/startPhoneStore'
-import { buildEncodedWorkout } from '../../test/startStores'
+import { startPhoneStore } from '../../test/stores/startPhoneStore'
+import { buildEncodedWorkout } from '../../test/stores/startStores'
 import {
   deleteMatch,
   editMatch,

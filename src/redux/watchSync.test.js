@@ -4,7 +4,7 @@ import {
   ALL_RETRIES_MS,
   buildEncodedWorkout,
   startStores,
-} from '../../test/startStores'
+} from '../../test/stores/startStores'
 import * as watchRedux from '../../watch/src/redux'
 import {
   deleteMatch,

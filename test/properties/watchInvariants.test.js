@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 
 import {
   createMatchRecord,
+  getActiveSinBins,
   getClocks,
   getTeamStatuses,
   getUndoableEvent,
@@ -13,13 +14,18 @@ import { abandonMatch, matchStateSchema } from '../../watch/src/redux'
 import { launchRunningMatch, presetArbitrary, runStep, stepsArbitrary } from './watchSteps'
 
 const RUN_OPTIONS = { seed: 20270109, numRuns: 40 }
+const CLOCK_STEP_NAMES = ['advanceTime', 'shortenLastPause', 'shiftKickoff', 'reopenPeriod']
 
 /** Runs random steps on a match. `checkStep` follows each step, and `checkEnd` the last one. */
 function checkProperty({ checkStep, checkEnd }) {
   const property = fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
     const watch = await launchRunningMatch(preset)
     for (const step of steps) {
-      const previous = { match: watch.getMatch(), nowMs: watch.getNowMs() }
+      const previous = {
+        match: watch.getMatch(),
+        nowMs: watch.getNowMs(),
+        vibrationCount: watch.alerts.vibrations.length,
+      }
       await runStep(watch, step)
       checkStep?.({ watch, step, previous, match: watch.getMatch(), nowMs: watch.getNowMs() })
     }
@@ -110,7 +116,7 @@ test('the period end vibrates at most once per period, whether on time or after 
       const watch = await launchRunningMatch(preset)
       const periodIndexes = []
       watch.alerts.onVibration(() => {
-        const isPeriodEnd = watch.getVibrationKinds().at(-1) === 'periodEnd'
+        const isPeriodEnd = watch.getVibrationKinds().at(-1).includes('periodEnd')
         if (isPeriodEnd) periodIndexes.push(watch.getMatch().periods.length - 1)
       })
       // A kickoff correction moves the target, which makes it a new alert.
@@ -120,11 +126,30 @@ test('the period end vibrates at most once per period, whether on time or after 
     RUN_OPTIONS,
   ))
 
-test('the finished record is valid, and its score equals the goals that are not deleted', () =>
+test('a sin bin never runs out without its vibration', () =>
+  checkProperty({
+    checkStep({ watch, step, previous, match, nowMs }) {
+      if (!CLOCK_STEP_NAMES.includes(step.name)) return
+      const previousCount = getActiveSinBins(previous.match, previous.nowMs).length
+      if (getActiveSinBins(match, nowMs).length >= previousCount) return
+      const kinds = watch.getVibrationKinds().slice(previous.vibrationCount)
+      expect(kinds).toContainEqual(expect.stringContaining('sinBinEnd'))
+    },
+  }))
+
+test('the finished record satisfies matchSchema', () =>
   checkProperty({
     async checkEnd(watch) {
       await watch.dispatch(abandonMatch())
-      const record = matchSchema.parse(createMatchRecord(watch.getMatch()))
+      expect(matchSchema.safeParse(createMatchRecord(watch.getMatch())).error).toBeUndefined()
+    },
+  }))
+
+test('the score equals the goals that are not deleted', () =>
+  checkProperty({
+    async checkEnd(watch) {
+      await watch.dispatch(abandonMatch())
+      const record = createMatchRecord(watch.getMatch())
       const goals = record.events.filter(({ type, deleted }) => type === 'goal' && !deleted)
       const homeGoals = goals.filter(({ side, isOwnGoal }) => (side === 'home') !== isOwnGoal)
       expect(record).toMatchObject({

@@ -11,11 +11,6 @@ import { launchRunningMatch, presetArbitrary, runStep, stepsArbitrary } from './
 
 const RUN_OPTIONS = { seed: 20270109, numRuns: 30 }
 
-async function restartAfterKill(watch) {
-  watch.faults.remainingWriteCount = Infinity
-  await watch.restart()
-}
-
 test('a restart after any action keeps the match and its time', () =>
   fc.assert(
     fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
@@ -36,15 +31,15 @@ test('a kill between any two writes keeps every action that was stored before it
       const watch = await launchRunningMatch(preset)
       watch.faults.remainingWriteCount = count
       let previousMatch = watch.getMatch()
-      for (const step of steps) {
-        previousMatch = watch.getMatch()
+      // A restart step would end the write limit.
+      for (const step of steps.filter(({ name }) => name !== 'restart')) {
         await runStep(watch, step)
         if (selectHasWriteFailed(watch.getState())) break
         previousMatch = watch.getMatch()
       }
       // The action that the kill interrupted is stored whole or not at all.
       const acceptedMatches = [previousMatch, watch.getMatch()]
-      await restartAfterKill(watch)
+      await watch.restart()
       expect(acceptedMatches).toContainEqual(watch.getMatch())
     }),
     RUN_OPTIONS,
@@ -67,7 +62,7 @@ describe('a kill while the match is being saved', () => {
     'after write %i queues the match once, with its workout',
     async (count) => {
       const watch = await finishWithWriteLimit(count)
-      await restartAfterKill(watch)
+      await watch.restart()
       expect(await watch.readQueue()).toMatchObject([
         { match: { homeScore: 1 }, encodedWorkout: expect.any(Object) },
       ])
@@ -76,7 +71,7 @@ describe('a kill while the match is being saved', () => {
 
   test('before the first write leaves the match in progress', async () => {
     const watch = await finishWithWriteLimit(0)
-    await restartAfterKill(watch)
+    await watch.restart()
     expect(watch.getMatch()).toMatchObject({ state: 'running', events: [{ type: 'goal' }] })
   })
 

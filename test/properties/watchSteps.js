@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 
 import { EVENT_TYPES, RECIPIENT_TYPES, SIDES } from '../../src/match'
 import * as thunks from '../../watch/src/redux/match'
-import { launchWatchStore } from '../launchWatchStore'
+import { startWatchStore } from '../stores/startWatchStore'
 import { buildPreset } from '../matchBuilders'
 
 // A step is plain data, `{ name, args }`, so that fast-check prints a readable counterexample.
@@ -63,7 +63,7 @@ export const presetArbitrary = fc
   .map(buildPreset)
 
 export async function launchRunningMatch(preset) {
-  const watch = await launchWatchStore()
+  const watch = await startWatchStore()
   await watch.dispatch(thunks.prepareMatch(preset))
   await watch.dispatch(thunks.kickOff())
   return watch

@@ -10,7 +10,7 @@ import {
   ALL_RETRIES_MS,
   buildEncodedWorkout,
   startStores,
-} from '../../../test/startStores'
+} from '../../../test/stores/startStores'
 import {
   prepareMatch,
   quarantineDamagedSlices,

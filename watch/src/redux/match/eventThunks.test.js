@@ -1,4 +1,4 @@
-import { launchWatchStore } from '../../../../test/launchWatchStore'
+import { startWatchStore } from '../../../../test/stores/startWatchStore'
 import { buildPreset } from '../../../../test/matchBuilders'
 import {
   kickOff,
@@ -14,7 +14,7 @@ import {
 const YELLOW = { type: 'yellow', side: 'home', playerNumber: 7 }
 
 async function launchRunningMatch(options) {
-  const watch = await launchWatchStore(options)
+  const watch = await startWatchStore(options)
   await watch.dispatch(prepareMatch(buildPreset()))
   await watch.dispatch(kickOff())
   return watch

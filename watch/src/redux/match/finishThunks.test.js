@@ -1,4 +1,4 @@
-import { launchWatchStore } from '../../../../test/launchWatchStore'
+import { startWatchStore } from '../../../../test/stores/startWatchStore'
 import { buildPreset } from '../../../../test/matchBuilders'
 import {
   abandonMatch,
@@ -14,7 +14,7 @@ import {
 } from '.'
 
 async function launchAtFullTime() {
-  const watch = await launchWatchStore()
+  const watch = await startWatchStore()
   await watch.dispatch(prepareMatch(buildPreset({ periodMin: 1 })))
   for (const startPeriod of [kickOff, startNextPeriod]) {
     await watch.dispatch(startPeriod())

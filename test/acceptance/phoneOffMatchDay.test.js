@@ -1,4 +1,4 @@
-import { loadMatch, selectMatchSummaries } from '../src/redux'
+import { loadMatch, selectMatchSummaries } from '../../src/redux'
 import {
   closeSummary,
   endPeriod,
@@ -8,9 +8,9 @@ import {
   recordEvent,
   selectQueuedMatchIds,
   startNextPeriod,
-} from '../watch/src/redux'
-import { buildPreset } from './matchBuilders'
-import { advanceTime, startStores } from './startStores'
+} from '../../watch/src/redux'
+import { buildPreset } from '../matchBuilders'
+import { advanceTime, startStores } from '../stores/startStores'
 
 const HALF_MS = 10 * 60 * 1000
 

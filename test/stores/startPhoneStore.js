@@ -1,9 +1,9 @@
-import { createFakeEnvironment } from '../dev/createFakeEnvironment'
-import { createExternalFile, createFakeFiles, readFileAtUri } from '../dev/files.fake'
-import { createFakeKeyValueStorage } from '../dev/keyValueStorage.fake'
-import { createStorageFaults } from '../dev/storageFaults'
-import { createStore, exportBackup, importBackup, receiveMatch } from '../src/redux'
-import { buildMatch } from './matchBuilders'
+import { createFakeEnvironment } from '../../dev/createFakeEnvironment'
+import { createExternalFile, createFakeFiles, readFileAtUri } from '../../dev/files.fake'
+import { createFakeKeyValueStorage } from '../../dev/keyValueStorage.fake'
+import { createStorageFaults } from '../../dev/storageFaults'
+import { createStore, exportBackup, importBackup, receiveMatch } from '../../src/redux'
+import { buildMatch } from '../matchBuilders'
 
 /**
  * Starts the phone's store alone, on Jest's fake timers. `faults` applies to both the files and the

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check'
 
-import * as phoneRedux from '../src/redux'
-import * as watchRedux from '../watch/src/redux'
-import { buildMatch, buildPreset } from './matchBuilders'
-import { advanceTime, ALL_RETRIES_MS, buildEncodedWorkout, startStores } from './startStores'
+import * as phoneRedux from '../../src/redux'
+import * as watchRedux from '../../watch/src/redux'
+import { buildMatch, buildPreset } from '../matchBuilders'
+import {
+  advanceTime,
+  ALL_RETRIES_MS,
+  buildEncodedWorkout,
+  startStores,
+} from '../stores/startStores'
 
 const RUN_COUNT = Number(process.env.TRANSFER_RUN_COUNT ?? 100)
 const TIMEOUT_MS = 120_000 + RUN_COUNT * 1000
@@ -46,6 +51,7 @@ const selectMatchIds = (state) => phoneRedux.selectMatchSummaries(state).map(({ 
 function createScheduleRunner(stores) {
   const { phone, watch, connection, environment } = stores
   const expectedMatchIds = new Set()
+  const deletedPresetIds = new Set()
   const announcedMatchIds = []
   let matchCount = 0
 
@@ -71,7 +77,13 @@ function createScheduleRunner(stores) {
   function savePreset({ presetId: id, periodMin }) {
     const updatedAt = new Date(environment.clock.getWallMs()).toISOString()
     const preset = { ...buildPreset({ id, periodMin, updatedAt }), squad: [] }
+    deletedPresetIds.delete(id)
     return phone.dispatch(phoneRedux.upsertPreset(preset))
+  }
+
+  async function deletePreset({ presetId: id }) {
+    await phone.dispatch(phoneRedux.removePreset(id))
+    if (phone.select(phoneRedux.selectWriteFailure) === null) deletedPresetIds.add(id)
   }
 
   /** Uninstalling deletes the matches that the app holds, so they are no longer expected. */
@@ -79,7 +91,10 @@ function createScheduleRunner(stores) {
     await stores[name].restart()
     const selectHeldIds = name === 'phone' ? selectMatchIds : watchRedux.selectQueuedMatchIds
     for (const id of stores[name].select(selectHeldIds)) expectedMatchIds.delete(id)
-    if (name === 'phone') announcedMatchIds.length = 0
+    if (name === 'phone') {
+      announcedMatchIds.length = 0
+      deletedPresetIds.clear()
+    }
     await stores[name].reinstall()
   }
 
@@ -87,7 +102,7 @@ function createScheduleRunner(stores) {
     finishMatch,
     savePreset,
     reinstall,
-    deletePreset: (step) => phone.dispatch(phoneRedux.removePreset(step.presetId)),
+    deletePreset,
     setLanguage: ({ language }) => phone.dispatch(phoneRedux.updateSettings({ language })),
     setSubscription: (step) => environment.phone.billing.setSubscription(step.subscription),
     dropNext: (step) => connection[step.link].dropNext(),
@@ -103,7 +118,7 @@ function createScheduleRunner(stores) {
       Object.assign(stores[name].faults, { remainingWriteCount }),
     shiftWallClock: (step) => environment.clock.shiftWallClock(step.shiftMs),
   }
-  return { steps, expectedMatchIds, announcedMatchIds }
+  return { steps, expectedMatchIds, announcedMatchIds, deletedPresetIds }
 }
 
 /** Restarts only an app whose writes fail, because a launch would hide a failure to converge. */
@@ -130,8 +145,9 @@ async function expectMatchesDelivered({ phone, watch }, { expectedMatchIds, anno
   }
 }
 
-function expectConverged({ phone, watch }) {
+function expectConverged({ phone, watch }, { deletedPresetIds }) {
   const presets = phone.select(phoneRedux.selectAllPresets)
+  expect(presets.filter(({ id }) => deletedPresetIds.has(id))).toEqual([])
   expect(new Set(watch.select(watchRedux.selectPresets))).toEqual(new Set(presets))
   expect(presets.filter(({ id }) => !phone.select(phoneRedux.selectIsPresetOnWatch, id))).toEqual(
     [],
@@ -161,7 +177,7 @@ async function checkSchedule(schedule) {
   await recover(stores)
 
   await expectMatchesDelivered(stores, runner)
-  expectConverged(stores)
+  expectConverged(stores, runner)
   await expectNoFurtherMessages(stores)
   await stores.phone.uninstall()
   await stores.watch.uninstall()
