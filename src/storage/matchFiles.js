@@ -1,5 +1,5 @@
 import { matchSchema } from '../schemas'
-import { decodeWorkout } from '../workout'
+import { decodeWorkout, isValidEncodedWorkout } from '../workout'
 import { isDataError, withReadTimeout } from './persistence'
 import { createVersionedFiles, deleteLeftover } from './versionedFiles'
 
@@ -7,16 +7,6 @@ const RECORD_DIRECTORY = 'matches/records'
 const WORKOUT_DIRECTORY = 'matches/workouts'
 const TOMBSTONE_DIRECTORY = 'matches/tombstones'
 const DAMAGED_DIRECTORY = 'matches/damaged'
-
-function isValidWorkout(encodedWorkout) {
-  if (!encodedWorkout) return false
-  try {
-    decodeWorkout(encodedWorkout)
-    return true
-  } catch {
-    return false
-  }
-}
 
 /**
  * The files that are the source of truth for matches. Call `scan` first, and run one method at a
@@ -148,7 +138,7 @@ export function createMatchFiles({ files, clock }) {
 
     async hasValidWorkout(id) {
       try {
-        return isValidWorkout(await readEncodedWorkout(id))
+        return isValidEncodedWorkout(await readEncodedWorkout(id))
       } catch (error) {
         if (isDataError(error)) return false
         throw error
@@ -157,7 +147,7 @@ export function createMatchFiles({ files, clock }) {
 
     /** Resolves to whether `encodedWorkout` was valid, and therefore written. */
     async writeWorkoutIfValid(id, encodedWorkout) {
-      if (!isValidWorkout(encodedWorkout)) return false
+      if (!isValidEncodedWorkout(encodedWorkout)) return false
       await workouts.write({ id }, encodedWorkout)
       workoutIds.add(id)
       return true

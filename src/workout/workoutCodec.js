@@ -10,7 +10,7 @@ const HEART_RATE_SCALES = { t: 10, bpm: 1 }
 
 const totalSchema = z.number().check(z.gte(0))
 const permissionSchema = z.enum(['granted', 'denied', 'undetermined'])
-// Values are checked while decoding, which is several times faster than a schema for each one.
+// checkColumns tests the values, several times faster than a schema for each one.
 const columnSchema = z.custom(Array.isArray)
 
 const encodedWorkoutSchema = z.object({
@@ -55,19 +55,33 @@ function encodeSamples(samples, scales) {
   )
 }
 
+function checkColumns(columns) {
+  const sampleCount = columns.t.length
+  for (const [field, column] of Object.entries(columns)) {
+    if (column.length !== 0 && column.length !== sampleCount) {
+      throw new Error(`${field} must have ${sampleCount} values, received ${column.length}`)
+    }
+    const index = column.findIndex((delta) => delta !== null && !Number.isInteger(delta))
+    if (index !== -1) {
+      const received = JSON.stringify(column[index])
+      throw new Error(`${field}[${index}] must be an integer, received ${received}`)
+    }
+  }
+}
+
+function parseEncodedWorkout(value) {
+  const encodedWorkout = encodedWorkoutSchema.parse(value)
+  checkColumns(encodedWorkout.hrSamples)
+  checkColumns(encodedWorkout.track)
+  return encodedWorkout
+}
+
 function decodeSamples(columns, scales) {
   const samples = columns.t.map(() => ({}))
   for (const [field, scale] of Object.entries(scales)) {
-    const column = columns[field]
-    if (column.length !== 0 && column.length !== samples.length) {
-      throw new Error(`${field} must have ${samples.length} values, received ${column.length}`)
-    }
     let value = 0
-    column.forEach((delta, index) => {
+    columns[field].forEach((delta, index) => {
       if (delta === null) return
-      if (!Number.isInteger(delta)) {
-        throw new Error(`${field}[${index}] must be an integer, received ${JSON.stringify(delta)}`)
-      }
       value += delta
       samples[index][field] = value / scale
     })
@@ -85,9 +99,19 @@ export function encodeWorkout({ hrSamples, track, ...fields }) {
   }
 }
 
+/** Returns whether decodeWorkout accepts `value`, without the cost of building the samples. */
+export function isValidEncodedWorkout(value) {
+  try {
+    parseEncodedWorkout(value)
+    return true
+  } catch {
+    return false
+  }
+}
+
 /** Returns the WorkoutSummary for a result of encodeWorkout. Throws if `value` is damaged. */
 export function decodeWorkout(value) {
-  const { version: _version, hrSamples, track, ...fields } = encodedWorkoutSchema.parse(value)
+  const { version: _version, hrSamples, track, ...fields } = parseEncodedWorkout(value)
   return {
     ...fields,
     hrSamples: normalizeHeartRate(decodeSamples(hrSamples, HEART_RATE_SCALES)),
