@@ -13,6 +13,10 @@ export function getRecipientKey({ id, side, playerNumber, recipientType }) {
   return `${side}:${recipientType === 'official' ? 'official' : 'player'}:${playerNumber}`
 }
 
+function isSanction({ type }) {
+  return type !== 'goal' && type !== 'sub'
+}
+
 function isCautionType({ type }, preset) {
   return type === 'yellow' || (type === 'sinBin' && preset.sinBinCountsAsCaution)
 }
@@ -49,6 +53,7 @@ function resolveDiscipline(events, preset) {
   }
 
   const resolvedEvents = sortEvents(events.filter(({ deleted }) => !deleted)).map((event) => {
+    if (!isSanction(event)) return event
     const recipientKey = getRecipientKey(event)
     const isSecondCaution =
       isCautionType(event, preset) && addCaution(event) && !sentOffKeys.has(recipientKey)
@@ -61,6 +66,11 @@ function resolveDiscipline(events, preset) {
 /** Returns the events that are not deleted, in match order, with second cautions retyped. */
 export function resolveSecondCautions(events, preset) {
   return resolveDiscipline(events, preset).resolvedEvents
+}
+
+/** Returns the cards and sin bins of resolveSecondCautions, without sorting the other events. */
+export function resolveSanctions(events, preset) {
+  return resolveSecondCautions(events.filter(isSanction), preset)
 }
 
 /** Returns one event per caution: a yellow card with its sin bin appears once. */

@@ -1,6 +1,6 @@
 import { getNextSteps } from './breaks'
 import { isPeriodInProgress } from './clocks'
-import { getRecipientKey, resolveSecondCautions } from './discipline'
+import { getRecipientKey, resolveSanctions } from './discipline'
 import { createEvent } from './events'
 import { isMatchInProgress } from './liveMatch'
 import { findPlayerName, getPlayerStatuses } from './players'
@@ -108,9 +108,7 @@ export function redoEvent(match) {
 }
 
 function getSecondCautions({ events, presetSnapshot }) {
-  return resolveSecondCautions(events, presetSnapshot).filter(
-    ({ type }) => type === 'secondYellowRed',
-  )
+  return resolveSanctions(events, presetSnapshot).filter(({ type }) => type === 'secondYellowRed')
 }
 
 /** Returns the second caution of a player who had none in previousMatch, or null. */

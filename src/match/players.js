@@ -5,7 +5,7 @@ import {
   getCautions,
   getRecipientKey,
   isSendingOff,
-  resolveSecondCautions,
+  resolveSanctions,
 } from './discipline'
 import { sortEvents } from './events'
 import { mapSides } from './sides'
@@ -17,17 +17,12 @@ function getRunningSecSince(match, { periodIndex, clockSec }, nowMs) {
   return totalSec - getRunningSec(match.periods[periodIndex], clockSec)
 }
 
-/**
- * Returns the sin bins being served, the first to end first, as
- * `[{ id, side, playerNumber, playerName, remainingSec }]`. `id` is the event's.
- */
-export function getActiveSinBins(match, nowMs) {
+function findActiveSinBins(match, sanctions, nowMs) {
   if (match.state === 'shootout' || match.state === 'finished') return []
-  const events = resolveSecondCautions(match.events, match.presetSnapshot)
-  const sentOffKeys = new Set(events.filter(isSendingOff).map(getRecipientKey))
+  const sentOffKeys = new Set(sanctions.filter(isSendingOff).map(getRecipientKey))
   const lengthSec = match.presetSnapshot.sinBinMin * SECONDS_PER_MINUTE
 
-  return events
+  return sanctions
     .filter((event) => event.type === 'sinBin' && !sentOffKeys.has(getRecipientKey(event)))
     .map((event) => ({
       id: event.id,
@@ -39,13 +34,22 @@ export function getActiveSinBins(match, nowMs) {
     .filter(({ remainingSec }) => remainingSec > 0)
 }
 
+/**
+ * Returns the sin bins being served, the first to end first, as
+ * `[{ id, side, playerNumber, playerName, remainingSec }]`. `id` is the event's.
+ */
+export function getActiveSinBins(match, nowMs) {
+  return findActiveSinBins(match, resolveSanctions(match.events, match.presetSnapshot), nowMs)
+}
+
 /** Returns `{ home, away }` of `{ playerCount, isReduced, isBelowMinimum, sinBins }`. */
 export function getTeamStatuses(match, nowMs) {
   const { teamSize, minPlayers } = match.presetSnapshot
-  const sendingOffs = resolveSecondCautions(match.events, match.presetSnapshot).filter(
+  const sanctions = resolveSanctions(match.events, match.presetSnapshot)
+  const sendingOffs = sanctions.filter(
     (event) => isSendingOff(event) && event.recipientType === 'player',
   )
-  const sinBins = getActiveSinBins(match, nowMs)
+  const sinBins = findActiveSinBins(match, sanctions, nowMs)
 
   return mapSides((side) => {
     const filterSide = (list) => list.filter((entry) => entry.side === side)
@@ -78,7 +82,7 @@ export function getPlayerStatuses(match, side, beforeEventId = null) {
   for (const { playerNumber, matchPhase } of getCautions(playerEvents, match.presetSnapshot)) {
     if ((matchPhase === 'shootout') === isShootout) statuses[playerNumber] = 'cautioned'
   }
-  for (const event of resolveSecondCautions(playerEvents, match.presetSnapshot)) {
+  for (const event of resolveSanctions(playerEvents, match.presetSnapshot)) {
     if (isSendingOff(event)) statuses[event.playerNumber] = 'sentOff'
   }
   return statuses
