@@ -38,7 +38,7 @@ const presetFields = {
 
 export const presetSchema = z.object({ ...presetFields, updatedAt: dateTimeSchema })
 
-export const squadPlayerSchema = z.object({
+const squadPlayerSchema = z.object({
   id: idSchema,
   presetId: idSchema,
   side: sideSchema,

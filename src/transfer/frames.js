@@ -4,7 +4,7 @@ import { countSchema, createRangeSchema } from '../schemas'
 import { getChecksum } from './checksum'
 import { parseJson } from './json'
 
-export const SCHEMA_VERSION = 1
+const SCHEMA_VERSION = 1
 export const MAX_MESSAGE_LENGTH = 4_000_000
 
 // A chunk and its header fit the channel's limit of 49,152 bytes.

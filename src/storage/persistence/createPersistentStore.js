@@ -21,20 +21,13 @@ function describeLoadFailure(error) {
  * @param {object} options.services The thunk extra argument, to which `flushStorage` is added.
  * @param {object[]} options.persistedSlices `{ slice, ...Format }` entries (see versioning.js).
  * @param {object[]} [options.otherSlices] Slices that start from their initial state.
- * @param {object[]} [options.middleware] Runs before the default middleware.
  * @param {Function} [options.prepare] A thunk that must resolve after rehydration and before the
  *   status is 'ready'.
  * @returns {{ store: object, load: () => Promise<boolean>, flush: () => Promise<void> }} `load`
  *   resolves to whether the status is 'ready', and can be called again after a failure. `flush`
  *   resolves once the current state is stored, and rejects if it is not.
  */
-export function createPersistentStore({
-  services,
-  persistedSlices,
-  otherSlices = [],
-  middleware = [],
-  prepare,
-}) {
+export function createPersistentStore({ services, persistedSlices, otherSlices = [], prepare }) {
   const slices = persistedSlices.map(({ slice }) => slice)
   const sliceStorage = createSliceStorage(services.keyValueStorage, persistedSlices)
   let loadedState = null
@@ -73,9 +66,7 @@ export function createPersistentStore({
         // Both checks take time proportional to the match history. Immer already freezes the state.
         immutableCheck: false,
         serializableCheck: false,
-      })
-        .prepend(middleware)
-        .concat(flushChanges),
+      }).concat(flushChanges),
   })
 
   function setWriteFailure(writeFailure) {
