@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import * as fc from 'fast-check'
 
 import { formatClock, SIDES } from '../../src/match'
@@ -8,6 +8,7 @@ import { getWatchElement, openControls, queryWatchElement, tapWatch } from '../w
 
 const SEED = 20270109
 const TAP_COUNT = 1000
+const TAP_INTERVAL_MS = 50
 const HALF_SEC = 2700
 
 // Most of the random taps render another screen.
@@ -39,7 +40,8 @@ async function tapAtRandom({ excludedTestId } = {}) {
       .filter(({ props }) => !excludedTestId || props.testID !== excludedTestId)
     const control = controls[choice % controls.length]
     tappedIds.add(control.props.testID)
-    await act(async () => fireEvent.press(control))
+    fireEvent.press(control)
+    await advanceTime(TAP_INTERVAL_MS)
   }
   return [...tappedIds]
 }
