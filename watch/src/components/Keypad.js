@@ -51,6 +51,7 @@ export function Keypad({ getError, onConfirm, onBack }) {
         isFigure
         size={24}
         color={error ? COLORS.danger : COLORS.running}
+        style={styles.value}
       >
         {isEmpty ? '– –' : digits}
       </Label>
@@ -96,7 +97,8 @@ export function Keypad({ getError, onConfirm, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 5 },
+  screen: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 3 },
+  value: { marginBottom: -4 },
   row: { flexDirection: 'row', gap: 2 },
   key: { width: KEY_SIZE, height: KEY_SIZE, alignItems: 'center', justifyContent: 'center' },
   digitKey: { borderRadius: KEY_SIZE / 2, backgroundColor: COLORS.surface },

@@ -1,6 +1,8 @@
 import { StyleSheet, Text } from 'react-native'
 
+import { useI18n } from '../../../src/i18n'
 import { FIGURE_FONT, FONT_FAMILIES } from '../../../src/theme/tokens'
+import { isolateFigures } from './isolateFigures'
 import { COLORS } from './theme'
 
 /** The largest font size setting of Wear OS. */
@@ -18,8 +20,10 @@ export function Label({
   isScalable = false,
   lineCount = 1,
   style,
+  children,
   ...textProps
 }) {
+  const { isRightToLeft } = useI18n()
   const lineHeight = Math.ceil(size * LINE_HEIGHT_RATIO)
   return (
     <Text
@@ -34,7 +38,9 @@ export function Label({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isRightToLeft ? isolateFigures(String(children)) : children}
+    </Text>
   )
 }
 

@@ -37,7 +37,7 @@ import {
 } from './PreMatchScreen'
 import { RunningScreen } from './RunningScreen'
 import { SendingOffScreen } from './SendingOffScreen'
-import { ShootoutScreen } from './ShootoutScreen'
+import { ShootoutScreen, useNextKicker } from './ShootoutScreen'
 import { StartScreen } from './StartScreen'
 import { SummaryScreen } from './SummaryScreen'
 import { useMatchAnnouncements } from './useMatchAnnouncements'
@@ -67,6 +67,7 @@ export function CurrentScreen() {
   const hasWriteFailed = useSelector(selectHasWriteFailed)
   const isAmbient = useIsAmbient()
   const permissionRequest = usePermissionRequest()
+  const nextKicker = useNextKicker()
   const { hideNotice } = useFeedback()
   const { showRecorded, showRemoved } = useEventNotices()
   // During a match, raising the wrist always shows the clock, whichever screen was left open.
@@ -99,7 +100,7 @@ export function CurrentScreen() {
       case 'break':
         return <BreakScreen />
       case 'shootout':
-        return <ShootoutScreen />
+        return <ShootoutScreen kicker={nextKicker} />
       case 'finished':
         return <SummaryScreen />
       default:

@@ -139,8 +139,10 @@ test('a free user is not offered a shoot-out', async () => {
 })
 
 describe('the shoot-out', () => {
+  let environment
+
   beforeEach(async () => {
-    await renderApps()
+    ;({ environment } = await renderApps())
     await playToFullTime()
     await startShootout('away')
   })
@@ -154,6 +156,13 @@ describe('the shoot-out', () => {
   test('keeps a kicker for one kick only', async () => {
     await tapWatch('open-kicker', 'player-9', 'kick-scored')
     expect(getWatchElement('open-kicker')).toHaveAccessibleName('Kicker')
+  })
+
+  test('keeps the kicker while the wrist is lowered', async () => {
+    await tapWatch('open-kicker', 'player-9')
+    await act(async () => environment.watch.ambient.setAmbient(true))
+    await act(async () => environment.watch.ambient.setAmbient(false))
+    expect(getWatchElement('open-kicker')).toHaveAccessibleName('Kicker · 9')
   })
 
   test('takes a card', async () => {

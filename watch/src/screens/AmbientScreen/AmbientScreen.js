@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SIDES } from '../../../../src/match'
 import { COLORS, Icon, Label, LeftToRightView, useTeams } from '../../components'
+import { OutlinedFigure } from './OutlinedFigure'
 import { useAmbientDisplay } from './useAmbientDisplay'
 
 const MAX_SIN_BIN_COUNT = 2
@@ -41,9 +42,13 @@ function TeamOutlines({ sides }) {
 
 /** The always-on screen: no filled areas, no colour and no animation. */
 export function AmbientScreen() {
-  const { title, figure, isPaused, sides } = useAmbientDisplay()
+  const { title, figure, isPaused, sides, offset } = useAmbientDisplay()
+  const transform = [{ translateX: offset.x }, { translateY: offset.y }]
   return (
-    <View testID="watch-ambient-screen" style={[styles.screen, !sides && styles.centered]}>
+    <View
+      testID="watch-ambient-screen"
+      style={[styles.screen, !sides && styles.centered, { transform }]}
+    >
       {sides && (
         <View style={styles.title}>
           {isPaused && <Icon name="pause" size={15} />}
@@ -57,9 +62,9 @@ export function AmbientScreen() {
         </View>
       )}
       <LeftToRightView style={styles.figure}>
-        <Label testID="watch-ambient-figure" isFigure size={figure.length > 5 ? 42 : 57}>
+        <OutlinedFigure testID="watch-ambient-figure" size={figure.length > 5 ? 42 : 57}>
           {figure}
-        </Label>
+        </OutlinedFigure>
       </LeftToRightView>
       {sides && <TeamOutlines sides={sides} />}
     </View>

@@ -5,8 +5,12 @@ import { useServices } from '../../../../src/components/ServicesContext'
 import { useI18n } from '../../../../src/i18n'
 import { readNowMs, selectMatch } from '../../redux'
 import { getAmbientDisplay } from './ambientDisplay'
+import { getBurnInOffset, OFFSET_INTERVAL_MS } from './burnInOffset'
 
-/** Returns the ambient display. It asks the device to wake the app only when a value will change. */
+/**
+ * Returns the ambient display with its burn-in `offset`. It asks the device to wake the app only
+ * when a value will change.
+ */
 export function useAmbientDisplay() {
   const { ambient, clock } = useServices()
   const localization = useI18n()
@@ -15,17 +19,22 @@ export function useAmbientDisplay() {
 
   const readDisplay = useCallback(() => {
     const time = { nowMs: readNowMs(store.getState(), clock), wallMs: clock.getWallMs() }
-    return getAmbientDisplay(match, time, localization)
+    return { ...getAmbientDisplay(match, time, localization), wallMs: time.wallMs }
   }, [clock, localization, match, store])
-  const [display, setDisplay] = useState(() => readDisplay().display)
+  const [shown, setShown] = useState(readDisplay)
 
   useEffect(() => {
     let shownText = null
+    let shownWallMs = 0
     function redraw() {
-      const { display: nextDisplay, validMs } = readDisplay()
-      const nextText = JSON.stringify(nextDisplay)
-      if (nextText !== shownText) setDisplay(nextDisplay)
-      shownText = nextText
+      const { display, validMs, wallMs } = readDisplay()
+      const text = JSON.stringify(display)
+      // The offset changes together with a value, unless no value has changed for a whole interval.
+      if (text !== shownText || wallMs - shownWallMs >= OFFSET_INTERVAL_MS) {
+        setShown({ display, wallMs })
+        shownText = text
+        shownWallMs = wallMs
+      }
       ambient.setRedrawInterval(validMs)
     }
 
@@ -37,5 +46,5 @@ export function useAmbientDisplay() {
     }
   }, [ambient, readDisplay])
 
-  return display
+  return { ...shown.display, offset: getBurnInOffset(shown.wallMs) }
 }

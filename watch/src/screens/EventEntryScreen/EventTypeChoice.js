@@ -65,6 +65,6 @@ export function EventTypeChoice({ team, title, onChoose, onCancel }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
-  title: { height: 37, flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 13 },
+  title: { height: 33, flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 12 },
   tiles: { height: 111, justifyContent: 'center', gap: 3 },
 })

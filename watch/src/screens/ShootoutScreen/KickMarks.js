@@ -55,7 +55,7 @@ export function KickMarks({ kicks, nextSide, status }) {
 }
 
 const styles = StyleSheet.create({
-  row: { height: 21, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  row: { height: 20, flexDirection: 'row', alignItems: 'center', gap: 2 },
   marks: { flexDirection: 'row', gap: 1 },
   score: { minWidth: 18 },
 })

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Kit } from '../../../../src/components/Kit'
 import { useI18n } from '../../../../src/i18n'
 import { getNextKickSide, getShootoutStatus } from '../../../../src/match'
+import { MIN_TOUCH_SIZE } from '../../../../src/theme/tokens'
 import {
   BottomHoldButton,
   COLORS,
@@ -62,32 +63,27 @@ function Winner({ team, status }) {
   )
 }
 
-function KickBoard() {
+function KickBoard({ kicker }) {
   const { t } = useI18n()
   const dispatch = useDispatch()
   const router = useRouter()
   const teams = useTeams()
   const { showNotice } = useFeedback()
   const match = useSelector(selectMatch)
-  const [kickerNumber, setKickerNumber] = useState(null)
   const [isPickingKicker, setIsPickingKicker] = useState(false)
   const status = getShootoutStatus(match.kicks)
   const nextTeam = teams[getNextKickSide(match)]
   useBackGuard()
 
   function pickKicker(number) {
-    setKickerNumber(number)
+    kicker.setNumber(number)
     setIsPickingKicker(false)
   }
 
-  function saveKick(scored) {
-    dispatch(recordKick({ scored, playerNumber: kickerNumber }))
-    setKickerNumber(null)
-  }
+  const saveKick = (scored) => dispatch(recordKick({ scored, playerNumber: kicker.number }))
 
   function undoLastKick() {
     dispatch(undoKick())
-    setKickerNumber(null)
     showNotice({ text: t('shootout.kickRemoved') })
   }
 
@@ -154,13 +150,13 @@ function KickBoard() {
           </TileRow>
           <Touchable
             testID="watch-open-kicker"
-            label={joinFacts(t('shootout.kicker'), kickerNumber)}
+            label={joinFacts(t('shootout.kicker'), kicker.number)}
             style={styles.kicker}
             onPress={() => setIsPickingKicker(true)}
           >
             <Icon name="tshirt-crew-outline" size={14} color={COLORS.secondaryText} />
-            <Label size={12} color={kickerNumber ? COLORS.text : COLORS.secondaryText}>
-              {formatPlayer(kickerNumber) || t('shootout.kicker')}
+            <Label size={12} color={kicker.number ? COLORS.text : COLORS.secondaryText}>
+              {formatPlayer(kicker.number) || t('shootout.kicker')}
             </Label>
           </Touchable>
         </>
@@ -169,11 +165,12 @@ function KickBoard() {
   )
 }
 
-export function ShootoutScreen() {
+/** `kicker` is the result of useNextKicker. */
+export function ShootoutScreen({ kicker }) {
   const { t } = useI18n()
   const dispatch = useDispatch()
   const { firstKickSide } = useSelector(selectMatch)
-  if (firstKickSide) return <KickBoard />
+  if (firstKickSide) return <KickBoard kicker={kicker} />
   return (
     <SideChoice
       testID="watch-first-kick-screen"
@@ -186,13 +183,13 @@ export function ShootoutScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
-  title: { maxWidth: 108, marginTop: 16, marginBottom: 1 },
+  title: { maxWidth: 108, marginTop: 14 },
   sideButton: { position: 'absolute', top: 84, marginHorizontal: -4 },
   startButton: { alignSelf: 'flex-start' },
   endButton: { alignSelf: 'flex-end' },
-  nextKick: { maxWidth: 168, marginTop: 2, marginBottom: 4 },
+  nextKick: { maxWidth: 168, marginBottom: 4 },
   kicker: {
-    height: 48,
+    height: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
@@ -201,7 +198,7 @@ const styles = StyleSheet.create({
   },
   winner: {
     width: 128,
-    height: 63,
+    height: 70,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -1,1 +1,2 @@
 export * from './ShootoutScreen'
+export * from './useNextKicker'
