@@ -1,8 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { StyleSheet } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { ArrivedMatchBanner } from '../components'
 import { useI18n } from '../i18n'
 import { MatchesScreen, PresetsScreen, SettingsScreen, StatsScreen } from '../screens'
 import { FONT_FAMILIES } from '../theme'
@@ -17,12 +18,22 @@ const TABS = [
 
 const Tab = createBottomTabNavigator()
 
+function renderTabBar(props) {
+  return (
+    <>
+      <ArrivedMatchBanner />
+      <BottomTabBar {...props} />
+    </>
+  )
+}
+
 export function MainTabs() {
   const { t } = useI18n()
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import {
   AppBar,
@@ -15,15 +15,12 @@ import {
 } from '../../components'
 import { useI18n } from '../../i18n'
 import {
-  dismissArrivedMatch,
   selectAreAllYearsLoaded,
-  selectArrivedMatchId,
   selectHasMatchIndexFailed,
   selectIsUpdateRequired,
   selectMatchSummaries,
   selectWatchStatus,
 } from '../../redux'
-import { ArrivedMatchBanner } from './ArrivedMatchBanner'
 import { MatchList } from './MatchList'
 import { NoMatches } from './NoMatches'
 import { SearchBar } from './SearchBar'
@@ -34,12 +31,10 @@ import { getWatchState } from './watchState'
 
 export function MatchesScreen({ navigation }) {
   const { t } = useI18n()
-  const dispatch = useDispatch()
   const { isSubscribed, requireSubscription } = useSubscriptionGate()
   const allSummaries = useSelector(selectMatchSummaries)
   const areAllYearsLoaded = useSelector(selectAreAllYearsLoaded)
   const hasIndexFailed = useSelector(selectHasMatchIndexFailed)
-  const arrivedMatchId = useSelector(selectArrivedMatchId)
   const watchState = useSelector((state) =>
     getWatchState(selectWatchStatus(state), selectIsUpdateRequired(state)),
   )
@@ -52,7 +47,6 @@ export function MatchesScreen({ navigation }) {
   )
   const summaries = useMatchSearch(unlockedSummaries, query)
   const lockedCount = allSummaries.length - unlockedSummaries.length
-  const arrivedSummary = unlockedSummaries.find(({ id }) => id === arrivedMatchId)
 
   const openMatch = useCallback(
     ({ id }) => navigation.navigate('MatchDetail', { matchId: id }),
@@ -101,13 +95,6 @@ export function MatchesScreen({ navigation }) {
         </AppBar>
       ) : (
         <SearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
-      )}
-      {arrivedSummary && (
-        <ArrivedMatchBanner
-          summary={arrivedSummary}
-          onOpen={openMatch}
-          onDismiss={() => dispatch(dismissArrivedMatch())}
-        />
       )}
       <MatchList
         summaries={summaries}

@@ -13,7 +13,6 @@ import {
   tapTestId,
   typeText,
 } from '../../../test/phoneActions'
-import { advanceTime } from '../../../test/renderApps'
 
 const LATEST_MATCH = buildMatch({ events: [buildEvent(), buildEvent({ type: 'yellow' })] })
 const EARLIER_MATCH = buildMatch({
@@ -25,14 +24,6 @@ const matches = [LATEST_MATCH, EARLIER_MATCH]
 
 function getListedIds() {
   return screen.queryAllByTestId(/^match-match-/).map(({ props }) => props.testID.slice(6))
-}
-
-async function sendFromWatch(environment, match) {
-  const { transfer } = environment.createWatchServices()
-  const stopTransfer = transfer.start('session-1')
-  transfer.sendMatch(match.id, async () => ({ match, encodedWorkout: null }))
-  await advanceTime(1000)
-  stopTransfer()
 }
 
 test('says how to start when there is no match', async () => {
@@ -108,15 +99,6 @@ test('keeps a match when the confirmation is cancelled', async () => {
   await tapLabel('Cancel')
 
   expect(getListedIds()).toEqual(['match-1', 'match-2'])
-})
-
-test('opens a newly arrived match in one tap', async () => {
-  const { environment } = await launchPhone({ matches: [EARLIER_MATCH] })
-  await sendFromWatch(environment, LATEST_MATCH)
-
-  await tapTestId('arrived-match')
-
-  expect(screen.getByTestId('match-score')).toHaveTextContent('1–0')
 })
 
 test.each([

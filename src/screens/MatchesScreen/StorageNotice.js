@@ -1,8 +1,12 @@
 import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { ConfirmationDialog, InlineNotice, showErrorToast } from '../../components'
-import { useStorageRetryAction } from '../../components/useStorageRetryAction'
+import {
+  ConfirmationDialog,
+  InlineNotice,
+  showErrorToast,
+  useStorageRetryAction,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import {
   quarantineDamagedMatches,

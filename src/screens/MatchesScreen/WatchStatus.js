@@ -50,7 +50,7 @@ export function WatchStatus({ watchState }) {
 }
 
 const styles = StyleSheet.create({
-  touchable: { alignSelf: 'flex-start', marginTop: -8, maxWidth: '85%' },
+  touchable: { alignSelf: 'flex-start', marginTop: -8, maxWidth: '100%' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,9 +6,9 @@ import {
   EmptyState,
   LoadingState,
   ScrollContent,
+  useStorageRetryAction,
   useSubscriptionGate,
 } from '../../components'
-import { useStorageRetryAction } from '../../components/useStorageRetryAction'
 import { useI18n } from '../../i18n'
 import { selectAreAllYearsLoaded, selectHasMatchIndexFailed } from '../../redux'
 import { getTotals } from '../../stats'
@@ -94,7 +94,8 @@ export function StatsScreen() {
   const { t } = useI18n()
   const [chosenYear, setChosenYear] = useState(null)
   const season = useSeason(chosenYear)
-  const seasonPicker = season.hasMatches && (
+  const areAllYearsLoaded = useSelector(selectAreAllYearsLoaded)
+  const seasonPicker = areAllYearsLoaded && season.hasMatches && (
     <SeasonPicker
       seasonYears={season.seasonYears}
       value={season.seasonYear}
