@@ -24,3 +24,11 @@ export function formatEventTime(event, preset, t) {
     ? formatEventMinute(event, preset)
     : t(`matchDetail.events.phases.${event.matchPhase}`)
 }
+
+/**
+ * Joins the texts that are not empty or false. In a right-to-left layout, the right-to-left marks
+ * keep two Latin names from merging into one left-to-right run.
+ */
+export function joinDetails(texts, isRightToLeft) {
+  return texts.filter(Boolean).join(isRightToLeft ? '\u200f · \u200f' : ' · ')
+}

@@ -258,3 +258,10 @@ test('declares the language and direction of a right-to-left report', () => {
   const localization = { ...ENGLISH, language: 'ar', isRightToLeft: true }
   expect(createReportHtml(buildMatch(), localization)).toContain('<html lang="ar" dir="rtl">')
 })
+
+test('isolates the minute of an abandonment in an Arabic sentence', () => {
+  const abandonment = { periodIndex: 0, clockSec: 2770, matchPhase: 'play', reason: '' }
+  const arabic = createLocalization({ translations, language: 'ar' })
+
+  expect(createReportHtml(buildMatch({ abandonment }), arabic)).toContain('\u206645+2′\u2069')
+})

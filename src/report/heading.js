@@ -62,8 +62,7 @@ function renderOutcomeField({ match, teamNames, t }) {
 function renderAbandonment({ match: { abandonment }, preset, t }) {
   if (!abandonment) return null
   const { matchPhase, reason } = abandonment
-  // The isolate keeps "45+2′" in order inside a right-to-left sentence.
-  const minute = `\u2066${formatEventMinute(abandonment, preset)}\u2069`
+  const minute = formatEventMinute(abandonment, preset)
   const phase = matchPhase !== 'play' && t(`report.entries.phases.${matchPhase}`)
   return html`<div id="abandonment">
     <h2>${t('report.result.abandonedAt', { minute })} ${phase && html`· ${phase}`}</h2>

@@ -56,11 +56,9 @@ export const scenes = [
   createScene('tab-quarters', 'Workout', { match: QUARTERS_WITH_EXTRA_TIME }),
   createScene('tab-health-access-off', 'Workout', {
     workout: createDeniedWorkout({ heartRate: 'denied' }),
-    run: scrollToText((t) => t('workout.healthAccessOff.title')),
   }),
   createScene('tab-no-heart-rate', 'Workout', {
     workout: { hrSamples: [] },
-    run: scrollToText((t) => t('workout.noHeartRate.title')),
   }),
   createScene('tab-no-route', 'Workout', { workout: { ...FIRST_HALF_SAMPLES, track: [] } }),
   createScene('tab-no-access', 'Workout', {

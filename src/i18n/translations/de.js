@@ -231,14 +231,17 @@ export default {
         title: 'Spieluhr halten',
         text: 'Pausiert oder setzt fort. In der Pause läuft die Unterbrechungszeit, die zur Nachspielzeit wird.',
       },
-      event: { title: 'Team antippen', text: 'Erfasst Tor, Karte, Zeitstrafe oder Auswechslung.' },
+      event: {
+        title: 'Team antippen',
+        text: 'Erfasst Tor, Karte, Zeitstrafe oder Auswechslung. Nur mit Abo.',
+      },
       end: {
         title: 'Fahne halten',
         text: 'Beendet den Spielabschnitt. Vor der Nachspielzeit findest du die Fahne unter „Steuerung“.',
       },
       lock: {
         title: 'Bei Regen sperren',
-        text: '„Sperren“ unter „Steuerung“ ignoriert Berührungen. Krone und Vibrationen funktionieren weiter.',
+        text: '„Sperren“ unter „Steuerung“ ignoriert Berührungen. Vibrationen und Krone funktionieren weiter, außer zum Zurücknehmen. Zum Entsperren das Schloss halten und auf die Taste tippen, die erscheint.',
       },
     },
     crown: {
@@ -265,7 +268,14 @@ export default {
         sinBinEnd: 'Spieler darf zurück',
         secondCaution: 'Gelb-Rot',
         pauseReminder: 'Noch pausiert',
+        crownToggle: 'Anhalten oder weiter',
+        crownHome: 'Tor für das Heimteam',
+        crownAway: 'Tor für das Gastteam',
+        crownCancel: 'Abgebrochen',
+        crownUndo: 'Zurücknehmen',
+        refusal: 'Nichts zurückzunehmen',
       },
+      crownTitle: 'Vibrationen der Krone',
     },
   },
   matches: {
@@ -388,7 +398,7 @@ export default {
     },
   },
   eventForm: {
-    editTitle: 'Ereignis bearbeiten',
+    editTitle: 'Ereignis ändern',
     type: 'Ereignis',
     team: 'Team',
     playersTeam: 'Team des Spielers',
@@ -494,7 +504,6 @@ export default {
       emptyTitle: 'Noch keine Vorlagen',
       emptyMessage:
         'Lege Zeiten, Trikots und Kader vor dem Spieltag fest. Beim Speichern gehen sie an deine Uhr.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} Spieler', other: '%{count} Spieler' },
       moreOptions: 'Weitere Optionen für %{name}',
@@ -543,11 +552,7 @@ export default {
       playerRange: 'Wähle %{min} bis %{max} Spieler',
       minAboveTeamSize: 'Die Mindestzahl darf nicht über %{size} Spielern pro Team liegen',
     },
-    team: {
-      title: { home: 'Heimteam', away: 'Gastteam' },
-      name: 'Teamname',
-      done: 'Fertig',
-    },
+    team: { title: { home: 'Heimteam', away: 'Gastteam' }, name: 'Teamname', done: 'Fertig' },
     kit: {
       title: 'Trikot',
       mainColor: 'Hauptfarbe',
@@ -639,6 +644,8 @@ export default {
         nameTooLong: 'Der Name ist länger als 60 Zeichen.',
         unreadableName:
           'Einige Buchstaben waren nicht lesbar. Tippe sie neu oder speichere die Datei als CSV UTF-8.',
+        notAPlayer:
+          'Das sieht nicht nach einem Spieler aus. Falls doch, beginne die Zeile mit # und der Nummer, etwa „#7 Jonas Koch“.',
       },
     },
   },
@@ -899,6 +906,7 @@ export default {
       cards: 'Karten',
       format: 'Format',
       teamSize: 'Spieler pro Team',
+      card: 'Karte',
     },
     moreGoals: { one: '+%{count} weiteres Tor', other: '+%{count} weitere Tore' },
     workoutFailed: 'Dein Training war nicht lesbar, daher hat die Grafik keine Heatmap.',

@@ -435,6 +435,7 @@ export default {
       cards: 'Cards',
       format: 'Format',
       teamSize: 'Players a side',
+      card: 'Card',
     },
     moreGoals: { one: '+%{count} more goal', other: '+%{count} more goals' },
     workoutFailed: 'Your workout could not be read, so the card has no heatmap.',
@@ -495,7 +496,6 @@ export default {
       emptyTitle: 'No presets yet',
       emptyMessage:
         'Set up the timings, kits and squads before matchday. Saving sends them to your watch.',
-      teams: '%{home} v %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} player', other: '%{count} players' },
       moreOptions: 'More options for %{name}',
@@ -543,11 +543,7 @@ export default {
       playerRange: 'Choose between %{min} and %{max} players',
       minAboveTeamSize: 'The minimum cannot be more than the %{size} players a side',
     },
-    team: {
-      title: { home: 'Home team', away: 'Away team' },
-      name: 'Team name',
-      done: 'Done',
-    },
+    team: { title: { home: 'Home team', away: 'Away team' }, name: 'Team name', done: 'Done' },
     kit: {
       title: 'Kit',
       mainColor: 'Main colour',
@@ -634,6 +630,8 @@ export default {
         nameTooLong: 'The name is longer than 60 characters.',
         unreadableName:
           'Some letters could not be read. Retype them, or save the file as CSV UTF-8.',
+        notAPlayer:
+          'This does not look like a player. If it is, start the line with # and the number, as in “#7 Sam Reid”.',
       },
     },
   },
@@ -756,14 +754,17 @@ export default {
         title: 'Hold the clock',
         text: 'Pauses or resumes. The stoppage clock runs while you are paused and becomes the added time.',
       },
-      event: { title: 'Tap a team', text: 'Records a goal, card, sin bin or substitution.' },
+      event: {
+        title: 'Tap a team',
+        text: 'Records a goal, card, sin bin or substitution. Needs a subscription.',
+      },
       end: {
         title: 'Hold the flag',
         text: 'Ends the period. Before added time, the flag is in Controls.',
       },
       lock: {
         title: 'Lock in the rain',
-        text: 'Lock, in Controls, ignores touches. The crown and vibrations keep working.',
+        text: 'Lock, in Controls, ignores touches. Vibrations and the crown keep working, except undo. To unlock, hold the lock, then tap the button that appears.',
       },
     },
     crown: {
@@ -787,7 +788,14 @@ export default {
         sinBinEnd: 'Player may return',
         secondCaution: 'Second caution',
         pauseReminder: 'Still paused',
+        crownToggle: 'Pause or resume',
+        crownHome: 'Home goal',
+        crownAway: 'Away goal',
+        crownCancel: 'Cancelled',
+        crownUndo: 'Undo',
+        refusal: 'Nothing to undo',
       },
+      crownTitle: 'Crown vibrations',
     },
   },
   legal: {

@@ -444,6 +444,7 @@ export default {
       cards: 'Tarjetas',
       format: 'Formato',
       teamSize: 'Jugadores por equipo',
+      card: 'Tarjeta',
     },
     moreGoals: { one: '+%{count} gol más', other: '+%{count} goles más' },
     workoutFailed: 'No se pudo leer tu actividad, así que la imagen no tiene mapa de calor.',
@@ -506,7 +507,6 @@ export default {
       emptyTitle: 'Aún no hay preajustes',
       emptyMessage:
         'Prepara los tiempos, uniformes y plantillas antes del partido. Al guardar se envían al reloj.',
-      teams: '%{home} vs. %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} jugador', other: '%{count} jugadores' },
       moreOptions: 'Más opciones de %{name}',
@@ -647,6 +647,8 @@ export default {
         nameTooLong: 'El nombre supera los 60 caracteres.',
         unreadableName:
           'No se pudieron leer algunas letras. Escríbelas de nuevo o guarda el archivo como CSV UTF-8.',
+        notAPlayer:
+          'No parece un jugador. Si lo es, empieza la línea con # y el dorsal, como «#7 Luis Ruiz».',
       },
     },
   },
@@ -772,7 +774,7 @@ export default {
       },
       event: {
         title: 'Toca un equipo',
-        text: 'Registra un gol, tarjeta, exclusión temporal o sustitución.',
+        text: 'Registra un gol, tarjeta, exclusión temporal o sustitución. Requiere suscripción.',
       },
       end: {
         title: 'Mantén pulsada la bandera',
@@ -780,7 +782,7 @@ export default {
       },
       lock: {
         title: 'Bloquea si llueve',
-        text: 'Bloquear, en Controles, ignora los toques. La corona y las vibraciones siguen funcionando.',
+        text: 'Bloquear, en Controles, ignora los toques. Las vibraciones y la corona siguen funcionando, salvo deshacer. Para desbloquear, mantén pulsado el candado y toca el botón que aparece.',
       },
     },
     crown: {
@@ -807,7 +809,14 @@ export default {
         sinBinEnd: 'El jugador puede volver',
         secondCaution: 'Segunda amonestación',
         pauseReminder: 'Sigue en pausa',
+        crownToggle: 'Pausar o reanudar',
+        crownHome: 'Gol local',
+        crownAway: 'Gol visitante',
+        crownCancel: 'Cancelado',
+        crownUndo: 'Deshacer',
+        refusal: 'Nada que deshacer',
       },
+      crownTitle: 'Vibraciones de la corona',
     },
   },
   legal: {

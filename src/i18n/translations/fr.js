@@ -9,13 +9,13 @@ export default {
       more: 'Plus d’options',
       retry: 'Réessayer',
       save: 'Enregistrer',
-      decrease: 'Diminuer : %{label}',
-      increase: 'Augmenter : %{label}',
+      decrease: 'Diminuer\u00a0: %{label}',
+      increase: 'Augmenter\u00a0: %{label}',
     },
     loading: 'Chargement',
     tabs: { matches: 'Matchs', presets: 'Modèles', stats: 'Stats', settings: 'Réglages' },
     form: {
-      discardTitle: 'Abandonner les modifications ?',
+      discardTitle: 'Abandonner les modifications\u00a0?',
       discardMessage: 'Elles n’ont pas été enregistrées.',
       discard: 'Abandonner',
       keepEditing: 'Continuer à modifier',
@@ -135,7 +135,7 @@ export default {
     },
     menu: { edit: 'Modifier le match', delete: 'Supprimer le match' },
     deletion: {
-      title: 'Supprimer ce match ?',
+      title: 'Supprimer ce match\u00a0?',
       message:
         'Le match %{fixture} (%{date}) sera supprimé avec ses faits de jeu et son activité. Cette action est irréversible.',
       done: 'Match supprimé',
@@ -164,7 +164,7 @@ export default {
       },
       unsupported: {
         label: 'Pas encore d’app de montre pour iPhone',
-        help: 'Refdial n’a pas encore d’app Apple Watch : chronométrer un match demande une montre Wear OS et un téléphone Android. Sur cet iPhone, vous pouvez importer une sauvegarde dans Réglages, puis consulter, modifier et partager ses matchs.',
+        help: 'Refdial n’a pas encore d’app Apple Watch\u00a0: chronométrer un match demande une montre Wear OS et un téléphone Android. Sur cet iPhone, vous pouvez importer une sauvegarde dans Réglages, puis consulter, modifier et partager ses matchs.',
       },
       updateRequired: {
         label: 'Mise à jour requise',
@@ -194,13 +194,13 @@ export default {
     events: {
       add: 'Ajouter un fait de jeu',
       emptyTitle: 'Aucun fait de jeu',
-      emptyMessage: 'Ajoutez ici les buts, cartons et remplacements : le score suit.',
+      emptyMessage: 'Ajoutez ici les buts, cartons et remplacements\u00a0: le score suit.',
       fullTime: 'Fin du match',
       abandonedAt: 'Arrêté à la %{minute}',
       phases: { break: 'Pause', shootout: 'TAB', fullTime: 'Fin' },
       playerNumber: 'N° %{number}',
       replaces: 'remplace %{player}',
-      off: 'Sortie : %{player}',
+      off: 'Sortie\u00a0: %{player}',
       markPenalty: 'Marquer comme penalty',
       unmarkPenalty: 'Retirer la mention penalty',
     },
@@ -259,7 +259,7 @@ export default {
     },
     deletion: {
       action: 'Supprimer le fait de jeu',
-      title: 'Supprimer ce fait de jeu ?',
+      title: 'Supprimer ce fait de jeu\u00a0?',
       message: 'Le score, les cartons et vos stats seront mis à jour.',
     },
   },
@@ -272,7 +272,7 @@ export default {
     notesHint: 'Les notes figurent sur le rapport de match',
     shootout: {
       title: 'Tirs au but',
-      firstSide: 'Qui a tiré en premier ?',
+      firstSide: 'Qui a tiré en premier\u00a0?',
       hint: 'Touchez un résultat pour le modifier. Les numéros de maillot sont facultatifs.',
       kick: 'Tir %{number}, %{team}',
       number: 'N°',
@@ -280,8 +280,8 @@ export default {
       missed: 'Manqué',
       add: 'Ajouter un tir',
       removeLast: 'Retirer le dernier tir',
-      winner: '%{score} : %{team} gagne aux tirs au but',
-      undecided: '%{score} : pas encore de vainqueur',
+      winner: '%{score}\u00a0: %{team} gagne aux tirs au but',
+      undecided: '%{score}\u00a0: pas encore de vainqueur',
       decidedEarlier:
         'La séance est décidée au tir %{kickCount}. Modifiez un résultat ou retirez les tirs suivants.',
     },
@@ -334,7 +334,7 @@ export default {
     description:
       'Carte de chaleur de vos déplacements. Temps dans le tiers gauche %{left}, au centre %{middle}, dans le tiers droit %{right}.',
     legend: { less: 'Moins de temps', more: 'Plus de temps' },
-    percentage: '%{value} %',
+    percentage: '%{value}\u00a0%',
     thirds: { left: 'Tiers gauche', middle: 'Centre', right: 'Tiers droit' },
     estimate:
       'Le terrain est estimé d’après votre parcours. Inversez-le si les côtés sont intervertis.',
@@ -439,9 +439,11 @@ export default {
       cards: 'Cartons',
       format: 'Format',
       teamSize: 'Joueurs par équipe',
+      card: 'Carton',
     },
     moreGoals: { one: '+%{count} autre but', other: '+%{count} autres buts' },
-    workoutFailed: 'Votre activité est illisible : le visuel n’a donc pas de carte de chaleur.',
+    workoutFailed:
+      'Votre activité est illisible\u00a0: le visuel n’a donc pas de carte de chaleur.',
     captureFailed:
       'Impossible de créer le visuel. Libérez de l’espace sur le téléphone et réessayez.',
     shareFailed: 'Impossible de partager le visuel. Réessayez.',
@@ -458,19 +460,19 @@ export default {
     playAgain: 'Revoir',
     position: 'Position dans le replay',
     pitch: 'Terrain avec les deux équipes et leurs buts',
-    availableUntil: 'Expiration : %{day}, %{time}. Les positions sont indicatives.',
+    availableUntil: 'Expiration\u00a0: %{day}, %{time}. Les positions sont indicatives.',
     kickoff: 'Coup d’envoi',
-    goal: 'But !',
+    goal: 'But\u00a0!',
     ownGoal: 'But contre son camp',
-    penaltyGoal: 'Penalty transformé !',
+    penaltyGoal: 'Penalty transformé\u00a0!',
     penaltyMinute: '%{minute} (s.p.)',
     ownGoalMinute: '%{minute} (c.s.c.)',
     shootout: 'Tirs au but',
     kickScored: 'Marqué',
     kickMissed: 'Manqué',
     result: {
-      win: 'Vainqueur : %{team}',
-      shootoutWin: 'Vainqueur aux tirs au but : %{team}',
+      win: 'Vainqueur\u00a0: %{team}',
+      shootoutWin: 'Vainqueur aux tirs au but\u00a0: %{team}',
       draw: 'Match nul',
       goalless: 'Match nul et vierge',
       unrecorded: 'Aucun score enregistré',
@@ -479,7 +481,7 @@ export default {
     expired: {
       title: 'Vidéo expirée — recréez-la',
       message:
-        'Un replay est conservé 24 heures. Le match est toujours là : en créer un autre ne prend qu’un instant.',
+        'Un replay est conservé 24 heures. Le match est toujours là\u00a0: en créer un autre ne prend qu’un instant.',
     },
     unreadable: {
       title: 'Impossible d’ouvrir ce replay',
@@ -501,13 +503,12 @@ export default {
       emptyTitle: 'Aucun modèle',
       emptyMessage:
         'Préparez les durées, les maillots et les effectifs avant le match. Une fois enregistrés, ils partent sur votre montre.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} joueur', other: '%{count} joueurs' },
       moreOptions: 'Plus d’options pour %{name}',
       duplicate: 'Dupliquer',
       copyName: '%{name} (copie)',
-      deleteTitle: 'Supprimer %{name} ?',
+      deleteTitle: 'Supprimer %{name}\u00a0?',
       deleteMessage: 'Il est aussi retiré de votre montre. Les matchs passés ne changent pas.',
     },
     watchStatus: {
@@ -570,7 +571,7 @@ export default {
     emptyTitle: 'Aucun joueur',
     emptyMessage:
       'Avec un effectif, votre montre propose des noms pour les buts et les cartons. Importez la composition de l’entraîneur ou ajoutez les joueurs un par un.',
-    full: 'L’effectif est complet : tous les numéros de 1 à 99 sont pris.',
+    full: 'L’effectif est complet\u00a0: tous les numéros de 1 à 99 sont pris.',
     addPlayer: 'Ajouter un joueur',
     importSheet: 'Importer',
     playerLabel: 'Numéro %{number}, %{name}',
@@ -578,10 +579,10 @@ export default {
     moveUp: 'Monter',
     moveDown: 'Descendre',
     moved: '%{name} est maintenant en position %{position} sur %{total}',
-    deleteTitle: 'Supprimer %{name} ?',
+    deleteTitle: 'Supprimer %{name}\u00a0?',
     deleteMessage: 'Le numéro %{number} est retiré de l’effectif.',
     clear: 'Supprimer tous les joueurs',
-    clearTitle: 'Supprimer tous les joueurs ?',
+    clearTitle: 'Supprimer tous les joueurs\u00a0?',
     clearMessage: 'L’équipe garde son nom et son maillot.',
     player: {
       editTitle: 'Modifier le joueur',
@@ -611,7 +612,8 @@ export default {
       skippedTitle: 'Titres ignorés · %{total}',
       line: 'Ligne %{lineNumber}',
       noPlayersTitle: 'Aucun joueur trouvé',
-      noPlayersMessage: 'Chaque joueur doit avoir un numéro et un nom, comme « 7 Léo Petit ».',
+      noPlayersMessage:
+        'Chaque joueur doit avoir un numéro et un nom, comme «\u00a07 Léo Petit\u00a0».',
       existingPlayers: {
         one: 'Cette équipe a déjà %{count} joueur',
         other: 'Cette équipe a déjà %{count} joueurs',
@@ -636,13 +638,15 @@ export default {
         duplicateNumber: 'Un joueur précédent porte déjà le numéro %{number}.',
         severalNumbers: 'Plusieurs nombres peuvent être le numéro de maillot. Retirez les autres.',
         unknownNumberColumn:
-          'Aucune colonne n’indique le numéro de maillot. Intitulez cette colonne « Numéro ».',
+          'Aucune colonne n’indique le numéro de maillot. Intitulez cette colonne «\u00a0Numéro\u00a0».',
         extraCells:
           'La ligne a plus de colonnes que l’en-tête. Mettez entre guillemets un nom contenant une virgule.',
         missingName: 'Le numéro %{number} n’a pas de nom.',
         nameTooLong: 'Le nom dépasse 60 caractères.',
         unreadableName:
           'Certaines lettres sont illisibles. Retapez-les ou enregistrez le fichier en CSV UTF-8.',
+        notAPlayer:
+          'Cela ne ressemble pas à un joueur. Si c’en est un, commencez la ligne par # et le numéro, comme « #7 Léo Petit ».',
       },
     },
   },
@@ -665,7 +669,10 @@ export default {
       other: 'Les moyennes de buts et de cartons excluent %{count} matchs sans score enregistré.',
     },
     matchesByMonth: 'Matchs par mois',
-    monthMatches: { one: '%{month} : %{count} match', other: '%{month} : %{count} matchs' },
+    monthMatches: {
+      one: '%{month}\u00a0: %{count} match',
+      other: '%{month}\u00a0: %{count} matchs',
+    },
     cautionsByOffence: 'Avertissements par motif',
     empty: {
       title: 'Votre saison commence ici',
@@ -683,7 +690,8 @@ export default {
     },
     failed: {
       title: 'Impossible de charger vos stats',
-      message: 'Certains matchs sont illisibles : les totaux seraient faux. Rien n’a été supprimé.',
+      message:
+        'Certains matchs sont illisibles\u00a0: les totaux seraient faux. Rien n’a été supprimé.',
     },
   },
   paywall: {
@@ -715,7 +723,7 @@ export default {
       nothingToRestore: 'Aucun abonnement trouvé pour ce compte de la boutique.',
     },
     prompt: {
-      title: 'Noter les buts et les cartons ?',
+      title: 'Noter les buts et les cartons\u00a0?',
       message:
         'Vous avez touché une équipe sur votre montre. Noter les faits de jeu nécessite un abonnement.',
       confirm: 'Voir les formules',
@@ -768,7 +776,7 @@ export default {
       },
       event: {
         title: 'Touchez une équipe',
-        text: 'Note un but, un carton, une exclusion temporaire ou un remplacement.',
+        text: 'Note un but, un carton, une exclusion temporaire ou un remplacement. Abonnement requis.',
       },
       end: {
         title: 'Maintenez le drapeau',
@@ -776,7 +784,7 @@ export default {
       },
       lock: {
         title: 'Verrouillez sous la pluie',
-        text: 'Verrou, dans Commandes, désactive le tactile. La couronne et les vibrations restent actives.',
+        text: 'Verrou, dans Commandes, désactive le tactile. Les vibrations et la couronne restent actives, sauf l’annulation. Pour déverrouiller, maintenez le cadenas, puis touchez le bouton qui apparaît.',
       },
     },
     crown: {
@@ -803,7 +811,14 @@ export default {
         sinBinEnd: 'Le joueur peut revenir',
         secondCaution: 'Second avertissement',
         pauseReminder: 'Toujours en pause',
+        crownToggle: 'Pause ou reprise',
+        crownHome: 'But à domicile',
+        crownAway: 'But à l’extérieur',
+        crownCancel: 'Geste abandonné',
+        crownUndo: 'Annuler le fait de jeu',
+        refusal: 'Rien à annuler',
       },
+      crownTitle: 'Vibrations de la couronne',
     },
   },
   legal: {
@@ -812,7 +827,7 @@ export default {
       sections: {
         use: {
           title: 'Utiliser Refdial',
-          text: 'Refdial vous aide à chronométrer et à consigner un match. Les décisions et le rapport officiel restent de votre responsabilité : vérifiez chaque rapport avant de l’envoyer. La fréquence cardiaque et la distance sont des estimations et ne constituent pas un avis médical.',
+          text: 'Refdial vous aide à chronométrer et à consigner un match. Les décisions et le rapport officiel restent de votre responsabilité\u00a0: vérifiez chaque rapport avant de l’envoyer. La fréquence cardiaque et la distance sont des estimations et ne constituent pas un avis médical.',
         },
         subscription: {
           title: 'Abonnement',
@@ -837,7 +852,7 @@ export default {
         },
         sharing: {
           title: 'Ce que vous partagez',
-          text: 'Les rapports, visuels et sauvegardes ne quittent votre téléphone que si vous les partagez. Les visuels ne montrent jamais de coordonnées ni de fréquence cardiaque. Une sauvegarde contient les deux et n’est pas chiffrée : gardez-la en lieu sûr.',
+          text: 'Les rapports, visuels et sauvegardes ne quittent votre téléphone que si vous les partagez. Les visuels ne montrent jamais de coordonnées ni de fréquence cardiaque. Une sauvegarde contient les deux et n’est pas chiffrée\u00a0: gardez-la en lieu sûr.',
         },
         payment: {
           title: 'Paiements',
@@ -858,7 +873,7 @@ export default {
       checking: 'Vérification de la sauvegarde',
       importing: 'Import de la sauvegarde',
     },
-    percent: '%{value} %',
+    percent: '%{value}\u00a0%',
     keepOpen: 'Laissez Refdial ouvert jusqu’à la fin.',
     importedTitle: 'Sauvegarde importée',
     incompleteTitle: 'Certains éléments ont été omis',
@@ -881,9 +896,9 @@ export default {
     importFailedTitle: 'Sauvegarde non importée',
     importErrors: {
       foreign:
-        'Ce fichier n’est pas une sauvegarde Refdial. Choisissez un fichier dont le nom commence par « refdial-backup ». Rien n’a été modifié.',
+        'Ce fichier n’est pas une sauvegarde Refdial. Choisissez un fichier dont le nom commence par «\u00a0refdial-backup\u00a0». Rien n’a été modifié.',
       truncated:
-        'Cette sauvegarde est incomplète : il manque la fin du fichier. Téléchargez-la ou exportez-la de nouveau. Rien n’a été modifié.',
+        'Cette sauvegarde est incomplète\u00a0: il manque la fin du fichier. Téléchargez-la ou exportez-la de nouveau. Rien n’a été modifié.',
       damaged:
         'Cette sauvegarde est endommagée à la ligne %{line}. Exportez-la de nouveau ou choisissez une autre copie. Rien n’a été modifié.',
       newer:
@@ -914,7 +929,7 @@ export default {
           'Les éléments ci-dessous ont été enregistrés par une version plus récente de Refdial. Mettez à jour l’app pour les ouvrir. Rien n’a été supprimé.',
       },
       continue: 'Continuer sans eux',
-      confirmTitle: 'Continuer sans eux ?',
+      confirmTitle: 'Continuer sans eux\u00a0?',
       confirmMessage: 'Ces éléments seront réinitialisés. Vos matchs ne sont pas concernés.',
       confirm: 'Continuer',
       continueFailed: 'Cela n’a pas fonctionné. Libérez de l’espace sur le téléphone et réessayez.',
@@ -928,7 +943,7 @@ export default {
     },
     notice: {
       diskFull:
-        'Le téléphone est plein : vos dernières modifications ne sont peut-être pas enregistrées. Libérez de l’espace, puis réessayez. D’ici là, votre montre garde les nouveaux matchs.',
+        'Le téléphone est plein\u00a0: vos dernières modifications ne sont peut-être pas enregistrées. Libérez de l’espace, puis réessayez. D’ici là, votre montre garde les nouveaux matchs.',
       failed:
         'Vos dernières modifications ne sont peut-être pas enregistrées. Réessayez, et redémarrez le téléphone si l’échec persiste. D’ici là, votre montre garde les nouveaux matchs.',
       incomplete: 'Impossible de charger vos matchs précédents. Rien n’a été supprimé.',
@@ -940,7 +955,7 @@ export default {
           '%{count} matchs sont endommagés et ne peuvent pas être ouverts. Importez une sauvegarde dans Réglages pour les récupérer. Vos autres matchs sont intacts.',
       },
       remove: 'Retirer de la liste',
-      removeTitle: 'Retirer les matchs endommagés ?',
+      removeTitle: 'Retirer les matchs endommagés\u00a0?',
       removeMessage: 'Vous pourrez toujours les récupérer depuis une sauvegarde.',
     },
   },

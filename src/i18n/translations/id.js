@@ -430,6 +430,7 @@ export default {
       cards: 'Kartu',
       format: 'Format',
       teamSize: 'Pemain per tim',
+      card: 'Kartu',
     },
     moreGoals: { other: '+%{count} gol lagi' },
     workoutFailed: 'Aktivitas Anda tidak terbaca, jadi gambar tidak memuat peta panas.',
@@ -490,7 +491,6 @@ export default {
       emptyTitle: 'Belum ada preset',
       emptyMessage:
         'Atur durasi, seragam, dan skuad sebelum hari laga. Saat disimpan, semuanya dikirim ke jam.',
-      teams: '%{home} vs %{away}',
       timing: '%{periods} × %{minutes} mnt',
       playerCount: { other: '%{count} pemain' },
       moreOptions: 'Opsi lainnya untuk %{name}',
@@ -628,6 +628,8 @@ export default {
         nameTooLong: 'Nama melebihi 60 karakter.',
         unreadableName:
           'Beberapa huruf tidak terbaca. Ketik ulang, atau simpan file sebagai CSV UTF-8.',
+        notAPlayer:
+          'Ini tidak tampak seperti pemain. Jika memang pemain, awali baris dengan # dan nomornya, misalnya “#7 Budi Santoso”.',
       },
     },
   },
@@ -750,14 +752,17 @@ export default {
         title: 'Tahan timer',
         text: 'Menjeda atau melanjutkan. Selama jeda, waktu terhenti dihitung dan menjadi tambahan waktu.',
       },
-      event: { title: 'Ketuk tim', text: 'Mencatat gol, kartu, sin bin, atau pergantian.' },
+      event: {
+        title: 'Ketuk tim',
+        text: 'Mencatat gol, kartu, sin bin, atau pergantian. Perlu langganan.',
+      },
       end: {
         title: 'Tahan bendera',
         text: 'Mengakhiri babak. Sebelum tambahan waktu, bendera ada di Kontrol.',
       },
       lock: {
         title: 'Kunci saat hujan',
-        text: 'Kunci, di Kontrol, mengabaikan sentuhan. Kenop dan getaran tetap berfungsi.',
+        text: 'Kunci, di Kontrol, mengabaikan sentuhan. Getaran dan kenop tetap berfungsi, kecuali untuk mengurungkan. Untuk membuka, tahan ikon gembok, lalu ketuk tombol yang muncul.',
       },
     },
     crown: {
@@ -781,7 +786,14 @@ export default {
         sinBinEnd: 'Pemain boleh kembali',
         secondCaution: 'Peringatan kedua',
         pauseReminder: 'Masih dijeda',
+        crownToggle: 'Jeda atau lanjutkan',
+        crownHome: 'Gol tuan rumah',
+        crownAway: 'Gol tim tamu',
+        crownCancel: 'Dibatalkan',
+        crownUndo: 'Urungkan',
+        refusal: 'Tak ada yang diurungkan',
       },
+      crownTitle: 'Getaran kenop',
     },
   },
   legal: {

@@ -442,6 +442,7 @@ export default {
       cards: 'Cartellini',
       format: 'Formato',
       teamSize: 'Calciatori per squadra',
+      card: 'Cartellino',
     },
     moreGoals: { one: '+%{count} altro gol', other: '+%{count} altri gol' },
     workoutFailed: 'La tua attività è illeggibile, quindi l’immagine non ha la mappa di calore.',
@@ -503,7 +504,6 @@ export default {
       emptyTitle: 'Ancora nessun modello',
       emptyMessage:
         'Imposta tempi, divise e rose prima della partita. Quando salvi, vanno all’orologio.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} calciatore', other: '%{count} calciatori' },
       moreOptions: 'Altre opzioni per %{name}',
@@ -644,6 +644,8 @@ export default {
         nameTooLong: 'Il nome supera i 60 caratteri.',
         unreadableName:
           'Alcune lettere sono illeggibili. Riscrivile o salva il file come CSV UTF-8.',
+        notAPlayer:
+          'Non sembra un calciatore. Se lo è, inizia la riga con # e il numero, come “#7 Luca Rossi”.',
       },
     },
   },
@@ -772,7 +774,7 @@ export default {
       },
       event: {
         title: 'Tocca una squadra',
-        text: 'Registra un gol, un cartellino, un’espulsione temporanea o una sostituzione.',
+        text: 'Registra un gol, un cartellino, un’espulsione temporanea o una sostituzione. Richiede un abbonamento.',
       },
       end: {
         title: 'Tieni premuta la bandiera',
@@ -780,7 +782,7 @@ export default {
       },
       lock: {
         title: 'Blocca se piove',
-        text: 'Blocca, in Comandi, ignora i tocchi. Corona e vibrazioni restano attive.',
+        text: 'Blocca, in Comandi, ignora i tocchi. Vibrazioni e corona restano attive, tranne l’annullamento. Per sbloccare, tieni premuto il lucchetto e tocca il pulsante che appare.',
       },
     },
     crown: {
@@ -804,7 +806,14 @@ export default {
         sinBinEnd: 'Il calciatore può rientrare',
         secondCaution: 'Seconda ammonizione',
         pauseReminder: 'Ancora in pausa',
+        crownToggle: 'Pausa o ripresa',
+        crownHome: 'Gol in casa',
+        crownAway: 'Gol degli ospiti',
+        crownCancel: 'Gesto interrotto',
+        crownUndo: 'Annulla evento',
+        refusal: 'Niente da annullare',
       },
+      crownTitle: 'Vibrazioni della corona',
     },
   },
   legal: {

@@ -224,14 +224,17 @@ export default {
         title: '時計を長押し',
         text: '一時停止・再開します。停止中は中断時間が計られ、アディショナルタイムになります。',
       },
-      event: { title: 'チームをタップ', text: '得点、カード、シンビン、交代を記録します。' },
+      event: {
+        title: 'チームをタップ',
+        text: '得点、カード、シンビン、交代を記録します。サブスクリプションが必要です。',
+      },
       end: {
         title: '旗を長押し',
         text: 'ピリオドを終了します。アディショナルタイムの前は、旗は「操作」にあります。',
       },
       lock: {
         title: '雨の日はロック',
-        text: '「操作」の「ロック」でタッチを無効にします。リューズと振動はそのまま使えます。',
+        text: '「操作」の「ロック」でタッチを無効にします。振動とリューズは、取り消しを除いてそのまま使えます。解除するには鍵を長押しし、表示されたボタンをタップします。',
       },
     },
     crown: {
@@ -255,7 +258,14 @@ export default {
         sinBinEnd: '競技者が復帰可能',
         secondCaution: '2回目の警告',
         pauseReminder: '一時停止中',
+        crownToggle: '一時停止・再開',
+        crownHome: 'ホームの得点',
+        crownAway: 'アウェイの得点',
+        crownCancel: 'キャンセル',
+        crownUndo: '取り消し',
+        refusal: '取り消すものなし',
       },
+      crownTitle: 'リューズの振動',
     },
   },
   matches: {
@@ -476,7 +486,6 @@ export default {
       emptyTitle: 'プリセットはまだありません',
       emptyMessage:
         '試合の前に時間、ユニフォーム、メンバーを設定しましょう。保存するとウォッチに送られます。',
-      teams: '%{home} 対 %{away}',
       timing: '%{periods} × %{minutes}分',
       playerCount: { other: '%{count}人' },
       moreOptions: '%{name}のその他の操作',
@@ -613,6 +622,8 @@ export default {
         missingName: '%{number}番の氏名がありません。',
         nameTooLong: '氏名が60文字を超えています。',
         unreadableName: '読み取れない文字があります。入力し直すか、CSV UTF-8で保存してください。',
+        notAPlayer:
+          '選手ではないようです。選手の場合は「#7 佐藤 翔」のように、行の先頭に # と背番号を付けてください。',
       },
     },
   },
@@ -854,6 +865,7 @@ export default {
       cards: 'カード',
       format: '試合形式',
       teamSize: '1チームの人数',
+      card: 'カード',
     },
     moreGoals: { other: 'ほか%{count}得点' },
     workoutFailed: 'ワークアウトを読み取れなかったため、画像にヒートマップはありません。',

@@ -223,14 +223,17 @@ export default {
         title: '시계 길게 누르기',
         text: '일시정지하거나 재개합니다. 정지 중에는 중단 시간이 측정되어 추가시간이 됩니다.',
       },
-      event: { title: '팀 탭하기', text: '득점, 카드, 임시 퇴장, 교체를 기록합니다.' },
+      event: {
+        title: '팀 탭하기',
+        text: '득점, 카드, 임시 퇴장, 교체를 기록합니다. 구독이 필요합니다.',
+      },
       end: {
         title: '깃발 길게 누르기',
         text: '피리어드를 종료합니다. 추가시간 전에는 깃발이 ‘제어’에 있습니다.',
       },
       lock: {
         title: '비 올 때는 잠금',
-        text: '‘제어’의 ‘잠금’을 켜면 터치를 무시합니다. 용두와 진동은 계속 작동합니다.',
+        text: '‘제어’의 ‘잠금’을 켜면 터치를 무시합니다. 진동과 용두는 실행 취소를 제외하고 계속 작동합니다. 해제하려면 자물쇠를 길게 누른 뒤 나타나는 버튼을 누르세요.',
       },
     },
     crown: {
@@ -254,7 +257,14 @@ export default {
         sinBinEnd: '선수 복귀 가능',
         secondCaution: '두 번째 경고',
         pauseReminder: '아직 일시정지 중',
+        crownToggle: '일시정지 또는 재개',
+        crownHome: '홈팀 득점',
+        crownAway: '원정팀 득점',
+        crownCancel: '취소됨',
+        crownUndo: '실행 취소',
+        refusal: '취소할 항목 없음',
       },
+      crownTitle: '용두 진동',
     },
   },
   matches: {
@@ -476,7 +486,6 @@ export default {
       newPreset: '새 프리셋',
       emptyTitle: '아직 프리셋이 없습니다',
       emptyMessage: '경기 전에 시간, 유니폼, 선수 명단을 설정하세요. 저장하면 워치로 전송됩니다.',
-      teams: '%{home} 대 %{away}',
       timing: '%{periods} × %{minutes}분',
       playerCount: { other: '선수 %{count}명' },
       moreOptions: '%{name} 더보기',
@@ -524,11 +533,7 @@ export default {
       playerRange: '%{min}~%{max}명 중에서 선택하세요',
       minAboveTeamSize: '최소 인원은 팀당 인원 %{size}명보다 많을 수 없습니다',
     },
-    team: {
-      title: { home: '홈팀', away: '원정팀' },
-      name: '팀 이름',
-      done: '완료',
-    },
+    team: { title: { home: '홈팀', away: '원정팀' }, name: '팀 이름', done: '완료' },
     kit: {
       title: '유니폼',
       mainColor: '주 색상',
@@ -610,6 +615,8 @@ export default {
         nameTooLong: '이름이 60자를 넘습니다.',
         unreadableName:
           '일부 글자를 읽을 수 없습니다. 다시 입력하거나 파일을 CSV UTF-8로 저장하세요.',
+        notAPlayer:
+          '선수가 아닌 것 같습니다. 선수라면 줄을 #과 등번호로 시작하세요. 예: “#7 이서연”',
       },
     },
   },
@@ -845,6 +852,7 @@ export default {
       cards: '카드',
       format: '경기 방식',
       teamSize: '팀당 인원',
+      card: '카드',
     },
     moreGoals: { other: '외 %{count}골' },
     workoutFailed: '운동 기록을 읽을 수 없어 이미지에 히트맵이 없습니다.',

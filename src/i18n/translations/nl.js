@@ -232,14 +232,17 @@ export default {
         title: 'Houd de klok vast',
         text: 'Pauzeert of hervat. Tijdens de pauze loopt de klok voor oponthoud, en dat wordt de extra tijd.',
       },
-      event: { title: 'Tik op een team', text: 'Noteert een goal, kaart, tijdstraf of wissel.' },
+      event: {
+        title: 'Tik op een team',
+        text: 'Noteert een goal, kaart, tijdstraf of wissel. Alleen met een abonnement.',
+      },
       end: {
         title: 'Houd de vlag vast',
         text: 'Beëindigt de periode. Vóór de extra tijd staat de vlag onder Bediening.',
       },
       lock: {
         title: 'Op slot bij regen',
-        text: 'Slot, onder Bediening, negeert aanrakingen. De kroon en de trillingen blijven werken.',
+        text: 'Slot, onder Bediening, negeert aanrakingen. De trillingen en de kroon blijven werken, behalve herroepen. Houd het slot ingedrukt en tik op de knop die verschijnt om te ontgrendelen.',
       },
     },
     crown: {
@@ -263,7 +266,14 @@ export default {
         sinBinEnd: 'Speler mag terugkeren',
         secondCaution: 'Tweede geel',
         pauseReminder: 'Nog gepauzeerd',
+        crownToggle: 'Pauzeren of hervatten',
+        crownHome: 'Goal thuisteam',
+        crownAway: 'Goal uitteam',
+        crownCancel: 'Geannuleerd',
+        crownUndo: 'Herroepen',
+        refusal: 'Niets te herroepen',
       },
+      crownTitle: 'Trillingen van de kroon',
     },
   },
   matches: {
@@ -492,7 +502,6 @@ export default {
       emptyTitle: 'Nog geen sjablonen',
       emptyMessage:
         'Stel speeltijden, tenues en selecties vooraf in. Na het opslaan gaan ze naar je horloge.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} speler', other: '%{count} spelers' },
       moreOptions: 'Meer opties voor %{name}',
@@ -627,6 +636,8 @@ export default {
         nameTooLong: 'De naam is langer dan 60 tekens.',
         unreadableName:
           'Sommige letters zijn onleesbaar. Typ ze opnieuw of sla het bestand op als CSV UTF-8.',
+        notAPlayer:
+          'Dit lijkt geen speler. Is het er wel een, begin de regel dan met # en het rugnummer, zoals ‘#7 Sam Visser’.',
       },
     },
   },
@@ -885,6 +896,7 @@ export default {
       cards: 'Kaarten',
       format: 'Spelvorm',
       teamSize: 'Spelers per team',
+      card: 'Kaart',
     },
     moreGoals: { one: '+%{count} doelpunt', other: '+%{count} doelpunten' },
     workoutFailed: 'Je work-out is onleesbaar, dus de story heeft geen heatmap.',

@@ -229,14 +229,17 @@ export default {
         title: 'Przytrzymaj zegar',
         text: 'Włącza pauzę lub wznawia. W czasie pauzy biegnie zegar przestojów, z którego wynika czas doliczony.',
       },
-      event: { title: 'Dotknij drużyny', text: 'Zapisuje gola, kartkę, karę czasową lub zmianę.' },
+      event: {
+        title: 'Dotknij drużyny',
+        text: 'Zapisuje gola, kartkę, karę czasową lub zmianę. Wymaga subskrypcji.',
+      },
       end: {
         title: 'Przytrzymaj flagę',
         text: 'Kończy część gry. Przed czasem doliczonym flaga jest w menu Sterowanie.',
       },
       lock: {
         title: 'Blokada na deszcz',
-        text: 'Blokada w menu Sterowanie wyłącza dotyk. Koronka i wibracje nadal działają.',
+        text: 'Blokada w menu Sterowanie wyłącza dotyk. Wibracje i koronka nadal działają, poza cofaniem. Aby odblokować, przytrzymaj kłódkę i dotknij przycisku, który się pojawi.',
       },
     },
     crown: {
@@ -265,7 +268,14 @@ export default {
         sinBinEnd: 'Zawodnik może wrócić',
         secondCaution: 'Druga żółta',
         pauseReminder: 'Pauza nadal trwa',
+        crownToggle: 'Pauza lub wznowienie',
+        crownHome: 'Gol gospodarzy',
+        crownAway: 'Gol gości',
+        crownCancel: 'Anulowano',
+        crownUndo: 'Cofnięcie',
+        refusal: 'Nie ma czego cofnąć',
       },
+      crownTitle: 'Wibracje koronki',
     },
   },
   matches: {
@@ -512,7 +522,6 @@ export default {
       emptyTitle: 'Nie ma jeszcze szablonów',
       emptyMessage:
         'Ustaw czas gry, stroje i składy przed dniem meczu. Po zapisaniu trafią do zegarka.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: {
         one: '%{count} zawodnik',
@@ -659,6 +668,8 @@ export default {
         nameTooLong: 'Imię i nazwisko ma ponad 60 znaków.',
         unreadableName:
           'Nie udało się odczytać niektórych liter. Wpisz je ponownie lub zapisz plik jako CSV UTF-8.',
+        notAPlayer:
+          'To nie wygląda na zawodnika. Jeśli nim jest, zacznij wiersz od # i numeru, np. „#7 Jan Kowalski”.',
       },
     },
   },
@@ -914,6 +925,7 @@ export default {
       cards: 'Kartki',
       format: 'Format',
       teamSize: 'W drużynie',
+      card: 'Kartka',
     },
     moreGoals: {
       one: '+%{count} gol',

@@ -435,6 +435,7 @@ export default {
       cards: 'Cartões',
       format: 'Formato',
       teamSize: 'Jogadores por equipe',
+      card: 'Cartão',
     },
     moreGoals: { one: '+%{count} gol', other: '+%{count} gols' },
     workoutFailed: 'Não foi possível ler sua atividade, então a imagem fica sem mapa de calor.',
@@ -496,7 +497,6 @@ export default {
       emptyTitle: 'Nenhum modelo ainda',
       emptyMessage:
         'Defina tempos, uniformes e elencos antes do jogo. Ao salvar, eles vão para o relógio.',
-      teams: '%{home} x %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} jogador', other: '%{count} jogadores' },
       moreOptions: 'Mais opções de %{name}',
@@ -637,6 +637,8 @@ export default {
         nameTooLong: 'O nome tem mais de 60 caracteres.',
         unreadableName:
           'Algumas letras não puderam ser lidas. Digite-as de novo ou salve o arquivo como CSV UTF-8.',
+        notAPlayer:
+          'Não parece um jogador. Se for, comece a linha com # e o número, como “#7 João Reis”.',
       },
     },
   },
@@ -762,7 +764,7 @@ export default {
       },
       event: {
         title: 'Toque em uma equipe',
-        text: 'Registra gol, cartão, exclusão temporária ou substituição.',
+        text: 'Registra gol, cartão, exclusão temporária ou substituição. Requer assinatura.',
       },
       end: {
         title: 'Segure a bandeira',
@@ -770,7 +772,7 @@ export default {
       },
       lock: {
         title: 'Bloqueie na chuva',
-        text: 'Bloquear, em Controles, ignora os toques. A coroa e as vibrações continuam funcionando.',
+        text: 'Bloquear, em Controles, ignora os toques. As vibrações e a coroa continuam funcionando, exceto desfazer. Para desbloquear, segure o cadeado e toque no botão que aparece.',
       },
     },
     crown: {
@@ -794,7 +796,14 @@ export default {
         sinBinEnd: 'O jogador pode voltar',
         secondCaution: 'Segunda advertência',
         pauseReminder: 'Ainda em pausa',
+        crownToggle: 'Pausar ou retomar',
+        crownHome: 'Gol da casa',
+        crownAway: 'Gol do visitante',
+        crownCancel: 'Cancelado',
+        crownUndo: 'Desfazer',
+        refusal: 'Nada para desfazer',
       },
+      crownTitle: 'Vibrações da coroa',
     },
   },
   legal: {

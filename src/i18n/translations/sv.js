@@ -225,14 +225,17 @@ export default {
         title: 'Håll på matchuret',
         text: 'Pausar eller fortsätter. Medan uret är pausat mäts spelstoppet, som blir tilläggstid.',
       },
-      event: { title: 'Tryck på ett lag', text: 'Noterar mål, kort, tidsutvisning eller byte.' },
+      event: {
+        title: 'Tryck på ett lag',
+        text: 'Noterar mål, kort, tidsutvisning eller byte. Kräver prenumeration.',
+      },
       end: {
         title: 'Håll på flaggan',
         text: 'Avslutar perioden. Före tilläggstiden finns flaggan i Kontroller.',
       },
       lock: {
         title: 'Lås i regn',
-        text: 'Lås, i Kontroller, ignorerar tryck. Kronan och vibrationerna fungerar ändå.',
+        text: 'Lås, i Kontroller, ignorerar tryck. Vibrationerna och kronan fungerar ändå, utom ångra. Lås upp genom att hålla in låset och trycka på knappen som visas.',
       },
     },
     crown: {
@@ -256,7 +259,14 @@ export default {
         sinBinEnd: 'Spelaren får komma in',
         secondCaution: 'Andra varningen',
         pauseReminder: 'Fortfarande pausad',
+        crownToggle: 'Pausa eller fortsätt',
+        crownHome: 'Hemmamål',
+        crownAway: 'Bortamål',
+        crownCancel: 'Avbrutet',
+        crownUndo: 'Ångra',
+        refusal: 'Inget att ångra',
       },
+      crownTitle: 'Kronans vibrationer',
     },
   },
   matches: {
@@ -481,7 +491,6 @@ export default {
       emptyTitle: 'Inga mallar än',
       emptyMessage:
         'Ange speltider, dräkter och trupper före matchdagen. När du sparar skickas de till klockan.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} min',
       playerCount: { one: '%{count} spelare', other: '%{count} spelare' },
       moreOptions: 'Fler alternativ för %{name}',
@@ -619,6 +628,8 @@ export default {
         nameTooLong: 'Namnet är längre än 60 tecken.',
         unreadableName:
           'Vissa bokstäver gick inte att läsa. Skriv om dem eller spara filen som CSV UTF-8.',
+        notAPlayer:
+          'Det ser inte ut som en spelare. Om det är det, börja raden med # och numret, till exempel ”#7 Sam Berg”.',
       },
     },
   },
@@ -865,6 +876,7 @@ export default {
       cards: 'Kort',
       format: 'Spelform',
       teamSize: 'Spelare per lag',
+      card: 'Kort',
     },
     moreGoals: { one: '+%{count} mål till', other: '+%{count} mål till' },
     workoutFailed: 'Träningen gick inte att läsa, så bilden saknar värmekarta.',

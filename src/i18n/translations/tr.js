@@ -226,7 +226,7 @@ export default {
       },
       event: {
         title: 'Bir takıma dokunun',
-        text: 'Gol, kart, geçici ihraç veya değişiklik kaydeder.',
+        text: 'Gol, kart, geçici ihraç veya değişiklik kaydeder. Abonelik gerekir.',
       },
       end: {
         title: 'Bayrağı basılı tutun',
@@ -234,7 +234,7 @@ export default {
       },
       lock: {
         title: 'Yağmurda kilitleyin',
-        text: 'Kontroller’deki Kilit, dokunmaları yok sayar. Kurma kolu ve titreşimler çalışmaya devam eder.',
+        text: 'Kontroller’deki Kilit, dokunmaları yok sayar. Titreşimler ve kurma kolu, geri alma dışında çalışır. Açmak için kilidi basılı tutun, ardından beliren düğmeye dokunun.',
       },
     },
     crown: {
@@ -258,7 +258,14 @@ export default {
         sinBinEnd: 'Oyuncu dönebilir',
         secondCaution: 'İkinci ihtar',
         pauseReminder: 'Süre hâlâ duruyor',
+        crownToggle: 'Duraklat veya sürdür',
+        crownHome: 'Ev sahibi golü',
+        crownAway: 'Deplasman golü',
+        crownCancel: 'İptal edildi',
+        crownUndo: 'Geri al',
+        refusal: 'Geri alınacak olay yok',
       },
+      crownTitle: 'Kurma kolu titreşimleri',
     },
   },
   matches: {
@@ -484,7 +491,6 @@ export default {
       emptyTitle: 'Henüz şablon yok',
       emptyMessage:
         'Süreleri, formaları ve kadroları maç gününden önce ayarlayın. Kaydettiğinizde saatinize gönderilir.',
-      teams: '%{home} – %{away}',
       timing: '%{periods} × %{minutes} dk',
       playerCount: { one: '%{count} oyuncu', other: '%{count} oyuncu' },
       moreOptions: '%{name} için diğer seçenekler',
@@ -624,6 +630,8 @@ export default {
         nameTooLong: 'Ad 60 karakterden uzun.',
         unreadableName:
           'Bazı harfler okunamadı. Yeniden yazın veya dosyayı CSV UTF-8 olarak kaydedin.',
+        notAPlayer:
+          'Bu bir oyuncuya benzemiyor. Oyuncuysa satıra # ve numarayla başlayın; örneğin “#7 Can Demir”.',
       },
     },
   },
@@ -863,6 +871,7 @@ export default {
       cards: 'Kart',
       format: 'Format',
       teamSize: 'Oyuncu sayısı',
+      card: 'Kart',
     },
     moreGoals: { one: '+%{count} gol daha', other: '+%{count} gol daha' },
     workoutFailed: 'Egzersiziniz okunamadığı için görselde ısı haritası yok.',

@@ -215,9 +215,12 @@ export default {
     touch: {
       title: '触控',
       pause: { title: '长按计时', text: '暂停或继续。暂停期间会累计中断时间，并计为补时。' },
-      event: { title: '点按球队', text: '记录进球、红黄牌、暂时罚离或换人。' },
+      event: { title: '点按球队', text: '记录进球、红黄牌、暂时罚离或换人。需要订阅。' },
       end: { title: '长按旗帜', text: '结束本时段。进入补时前，旗帜位于“控制”中。' },
-      lock: { title: '雨天锁定', text: '“控制”中的“锁定”会忽略触摸，表冠和振动照常工作。' },
+      lock: {
+        title: '雨天锁定',
+        text: '“控制”中的“锁定”会忽略触摸，振动和表冠照常工作，但不能撤销。要解锁，请长按锁形图标，再点按出现的按钮。',
+      },
     },
     crown: {
       title: '表冠（订阅用户）',
@@ -237,7 +240,14 @@ export default {
         sinBinEnd: '队员可以回场',
         secondCaution: '第二次警告',
         pauseReminder: '仍在暂停',
+        crownToggle: '暂停或继续',
+        crownHome: '主队进球',
+        crownAway: '客队进球',
+        crownCancel: '已取消',
+        crownUndo: '撤销',
+        refusal: '没有可撤销的事件',
       },
+      crownTitle: '表冠振动',
     },
   },
   matches: {
@@ -262,10 +272,7 @@ export default {
       emptyMessage: '试试其他球队、赛事或场地。',
     },
     arrived: { title: '来自手表的新比赛', open: '打开新比赛，%{fixture}' },
-    locked: {
-      title: { other: '%{count} 场历史比赛' },
-      description: '订阅后可查看全部历史',
-    },
+    locked: { title: { other: '%{count} 场历史比赛' }, description: '订阅后可查看全部历史' },
     menu: { edit: '编辑比赛', delete: '删除比赛' },
     deletion: {
       title: '删除这场比赛？',
@@ -445,7 +452,6 @@ export default {
       newPreset: '新建预设',
       emptyTitle: '还没有预设',
       emptyMessage: '在比赛日之前设好时间、球衣和名单。保存后会发送到手表。',
-      teams: '%{home} 对 %{away}',
       timing: '%{periods} × %{minutes} 分钟',
       playerCount: { other: '%{count} 名队员' },
       moreOptions: '%{name} 的更多选项',
@@ -493,11 +499,7 @@ export default {
       playerRange: '请选择 %{min} 至 %{max} 人',
       minAboveTeamSize: '最少人数不能超过每队的 %{size} 人',
     },
-    team: {
-      title: { home: '主队', away: '客队' },
-      name: '球队名称',
-      done: '完成',
-    },
+    team: { title: { home: '主队', away: '客队' }, name: '球队名称', done: '完成' },
     kit: {
       title: '球衣',
       mainColor: '主色',
@@ -577,17 +579,14 @@ export default {
         missingName: '%{number}号缺少姓名。',
         nameTooLong: '姓名超过 60 个字符。',
         unreadableName: '部分文字无法读取。请重新输入，或将文件另存为 CSV UTF-8。',
+        notAPlayer: '这一行不像是队员。如果是，请以 # 和号码开头，如“#7 李明”。',
       },
     },
   },
   workout: {
     unreadable: { title: '无法打开运动数据', message: '这场比赛的比分和事件不受影响。' },
     empty: { title: '没有运动记录', message: '手表未发送这场比赛的心率或轨迹。' },
-    totals: {
-      distance: '距离',
-      sprints: '冲刺',
-      topSpeed: { km: '最高 km/h', mi: '最高 mph' },
-    },
+    totals: { distance: '距离', sprints: '冲刺', topSpeed: { km: '最高 km/h', mi: '最高 mph' } },
     heartRate: {
       title: '心率',
       summary: '平均 %{average} · 最高 %{max} 次/分',
@@ -789,6 +788,7 @@ export default {
       cards: '红黄牌',
       format: '赛制',
       teamSize: '每队人数',
+      card: '红黄牌',
     },
     moreGoals: { other: '另有 %{count} 球' },
     workoutFailed: '无法读取运动数据，因此分享图中没有热力图。',

@@ -3,7 +3,13 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
-import { EventIcon, formatEventTime, getTeamName, InlineNotice } from '../../components'
+import {
+  EventIcon,
+  formatEventTime,
+  getTeamName,
+  InlineNotice,
+  joinDetails,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import { findIncompleteCards } from '../../report'
 import { MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
@@ -11,11 +17,11 @@ import { MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
 // Keeps the form in view after a match with many cards.
 const COLLAPSED_ROW_COUNT = 3
 
-function describeCard(event, preset, t) {
+function describeCard(event, preset, { t, isRightToLeft }) {
   const time = formatEventTime(event, preset, t)
   const number = event.playerNumber
   const person = event.playerName || (number && t('matchDetail.events.playerNumber', { number }))
-  return { time, title: [person, getTeamName(preset, event.side, t)].filter(Boolean).join(' · ') }
+  return { time, title: joinDetails([person, getTeamName(preset, event.side, t)], isRightToLeft) }
 }
 
 function CardRow({ match, event, missingDetail }) {
@@ -23,7 +29,7 @@ function CardRow({ match, event, missingDetail }) {
   const navigation = useNavigation()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
-  const { time, title } = describeCard(event, match.presetSnapshot, t)
+  const { time, title } = describeCard(event, match.presetSnapshot, { t, isRightToLeft })
   const instruction = t(`report.incomplete.${missingDetail}`)
   return (
     <TouchableRipple

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 
-import { EventIcon, getTeamName } from '../../../components'
+import { EventIcon, getTeamName, joinDetails } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { getScoringSide } from '../../../match'
 import { useThemedStyles } from '../../../theme'
@@ -12,13 +12,13 @@ import { describeEvent } from './eventText'
  * the team that it counts for. `isSingleColumn` gives the text the full width and names the team.
  */
 export function EventRow({ row, preset, isSingleColumn, onPress, onLongPress }) {
-  const { t, format } = useI18n()
+  const { t, format, isRightToLeft } = useI18n()
   const styles = useThemedStyles(createStyles)
   const { event } = row
   const { time, title, detail } = describeEvent(row, preset, { t, format })
   const side = event.type === 'goal' ? getScoringSide(event) : event.side
   const teamName = getTeamName(preset, event.side, t)
-  const caption = [detail, isSingleColumn && teamName].filter(Boolean).join(' · ')
+  const caption = joinDetails([detail, isSingleColumn && teamName], isRightToLeft)
   const isAtStart = side === 'home' && !isSingleColumn
   const spokenParts = new Set([time, teamName, t(`common.eventTypes.${event.type}`), title, detail])
   const textStyle = [styles.text, isAtStart && styles.textBeforeMinute]

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
 
 import { SectionHeading } from '../../../components'
 import { useI18n } from '../../../i18n'
@@ -24,12 +25,16 @@ function formatRowScore(row, match, format) {
 export function TimelineDivider({ row, match }) {
   const { t, format } = useI18n()
   const styles = useThemedStyles(createStyles)
+  const label = getLabel(row, match, t)
+  const score = formatRowScore(row, match, format)
+  // The score is a separate text, so that a long label never wraps it at its dash.
   return (
-    <View style={styles.divider}>
+    <View accessible aria-label={`${label}, ${score}`} style={styles.divider}>
       <View style={styles.line} />
-      <SectionHeading style={styles.label}>
-        {`${getLabel(row, match, t)} · ${formatRowScore(row, match, format)}`}
-      </SectionHeading>
+      <SectionHeading style={styles.label}>{label}</SectionHeading>
+      <Text variant="labelMedium" style={styles.score}>
+        {score}
+      </Text>
       <View style={styles.line} />
     </View>
   )
@@ -40,10 +45,11 @@ const createStyles = (colors) =>
     divider: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 10,
+      gap: 8,
       paddingHorizontal: SCREEN_PADDING,
       paddingVertical: 8,
     },
     line: { flex: 1, height: 1, backgroundColor: colors.outlineVariant },
     label: { flexShrink: 1, textAlign: 'center' },
+    score: { flexShrink: 0 },
   })

@@ -48,28 +48,20 @@ function WorkoutCards({ match, workout }) {
     () => summarizeHeartRate(workout.hrSamples, match.periods),
     [workout, match.periods],
   )
-  const heartRateCard = heartRate && (
-    <HeartRateCard match={match} hrSamples={workout.hrSamples} {...heartRate} />
-  )
-  const noHeartRateState = !heartRate && (
-    <NoHeartRateState permission={workout.permissions.heartRate} />
-  )
-
-  if (workout.distanceM === 0) {
-    return (
-      <>
-        {heartRateCard}
-        {noHeartRateState}
-        <NoRouteState workout={workout} />
-      </>
-    )
-  }
+  const hasRoute = workout.distanceM > 0
   return (
     <>
-      <TotalsCard workout={workout} unit={distanceUnit} />
-      {heartRateCard}
-      <SpeedZonesCard zoneDistanceM={workout.zoneDistanceM} unit={distanceUnit} />
-      {noHeartRateState}
+      {hasRoute && <TotalsCard workout={workout} unit={distanceUnit} />}
+      {heartRate ? (
+        <HeartRateCard match={match} hrSamples={workout.hrSamples} {...heartRate} />
+      ) : (
+        <NoHeartRateState permission={workout.permissions.heartRate} />
+      )}
+      {hasRoute ? (
+        <SpeedZonesCard zoneDistanceM={workout.zoneDistanceM} unit={distanceUnit} />
+      ) : (
+        <NoRouteState workout={workout} />
+      )}
     </>
   )
 }
