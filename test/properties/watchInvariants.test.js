@@ -10,22 +10,24 @@ import {
   undoEvent,
 } from '../../src/match'
 import { matchSchema } from '../../src/schemas'
-import { abandonMatch, matchStateSchema } from '../../watch/src/redux'
-import { launchRunningMatch, presetArbitrary, runStep, stepsArbitrary } from './watchSteps'
+import { abandonMatch, matchStateSchema, recordEvent } from '../../watch/src/redux'
+import { buildPreset } from '../matchBuilders'
+import {
+  clockStepsArbitrary,
+  launchRunningMatch,
+  presetArbitrary,
+  runStep,
+  stepsArbitrary,
+} from './watchSteps'
 
 const RUN_OPTIONS = { seed: 20270109, numRuns: 40 }
-const CLOCK_STEP_NAMES = ['advanceTime', 'shortenLastPause', 'shiftKickoff', 'reopenPeriod']
 
 /** Runs random steps on a match. `checkStep` follows each step, and `checkEnd` the last one. */
 function checkProperty({ checkStep, checkEnd }) {
   const property = fc.asyncProperty(presetArbitrary, stepsArbitrary, async (preset, steps) => {
     const watch = await launchRunningMatch(preset)
     for (const step of steps) {
-      const previous = {
-        match: watch.getMatch(),
-        nowMs: watch.getNowMs(),
-        vibrationCount: watch.alerts.vibrations.length,
-      }
+      const previous = { match: watch.getMatch(), nowMs: watch.getNowMs() }
       await runStep(watch, step)
       checkStep?.({ watch, step, previous, match: watch.getMatch(), nowMs: watch.getNowMs() })
     }
@@ -126,16 +128,17 @@ test('the period end vibrates at most once per period, whether on time or after 
     RUN_OPTIONS,
   ))
 
-test('a sin bin never runs out without its vibration', () =>
-  checkProperty({
-    checkStep({ watch, step, previous, match, nowMs }) {
-      if (!CLOCK_STEP_NAMES.includes(step.name)) return
-      const previousCount = getActiveSinBins(previous.match, previous.nowMs).length
-      if (getActiveSinBins(match, nowMs).length >= previousCount) return
-      const kinds = watch.getVibrationKinds().slice(previous.vibrationCount)
-      expect(kinds).toContainEqual(expect.stringContaining('sinBinEnd'))
-    },
-  }))
+test('a sin bin never runs out without its vibration, under any pauses and corrections', () =>
+  fc.assert(
+    fc.asyncProperty(clockStepsArbitrary, async (steps) => {
+      const watch = await launchRunningMatch(buildPreset({ sinBinMin: 1 }))
+      await watch.dispatch(recordEvent({ type: 'sinBin', side: 'home' }))
+      for (const step of steps) await runStep(watch, step)
+      fc.pre(getActiveSinBins(watch.getMatch(), watch.getNowMs()).length === 0)
+      expect(watch.getVibrationKinds()).toContainEqual(expect.stringContaining('sinBinEnd'))
+    }),
+    RUN_OPTIONS,
+  ))
 
 test('the finished record satisfies matchSchema', () =>
   checkProperty({

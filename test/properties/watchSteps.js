@@ -49,6 +49,19 @@ const stepArbitrary = fc.oneof(
 
 export const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' })
 
+export const clockStepsArbitrary = fc.array(
+  fc.oneof(
+    defineStep(4, 'advanceTime', fc.integer({ min: 1, max: 40_000 })),
+    defineStep(2, 'togglePause'),
+    defineStep(1, 'shortenLastPause', fc.nat(5)),
+    defineStep(1, 'shiftKickoff', fc.integer({ min: -60, max: 60 })),
+    defineStep(1, 'endPeriod'),
+    defineStep(1, 'reopenPeriod'),
+    defineStep(1, 'startNextPeriod'),
+  ),
+  { maxLength: 30, size: 'max' },
+)
+
 export const presetArbitrary = fc
   .record({
     periods: fc.constantFrom(2, 4),
