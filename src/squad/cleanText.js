@@ -1,12 +1,20 @@
-import { POSITION_CODES, ROLE_WORDS } from './vocabulary'
-import { getLookupKey } from './words'
+import {
+  POSITION_CODES,
+  ROLE_BASE_WORDS,
+  ROLE_QUALIFIER_WORDS,
+  ROLE_WORDS,
+  UNAMBIGUOUS_ROLE_WORDS,
+} from './vocabulary'
+import { getLookupKey, splitWords } from './words'
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 const EMOJI =
   /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]\u200d?/gu
 const EMOJI_MODIFIERS = /\ufe0f|\u20e3/g
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g
-const CHAT_MESSAGE_PREFIX = /^\[\d[^\]]{4,30}\] [^:]{1,40}: /
+// The exports of iOS ("[09/01/2027, 10:15] Coach: ") and Android ("09/01/2027, 10:15 - Coach: ").
+const CHAT_MESSAGE_PREFIX =
+  /^(?:\[\d[^\]]{4,30}\]|[\d./]{6,10},? \d\d?:\d\d(?: [ap]m)? -) [^:]{1,40}: /i
 
 /** Values that contain digits and are never a shirt number. */
 const OTHER_VALUES = new RegExp(
@@ -14,11 +22,13 @@ const OTHER_VALUES = new RegExp(
     /(?<!\S)[^\s@]+@\S+/, // Email address
     /\+?\d(?:[ -]?\d{3,}){2}\d*/, // Phone number
     /\b\d{1,4}[./-]\d{1,2}[./-]\d{1,4}\b/, // Date
+    /(?<!^)\b\d{1,2} (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec) (?:19|20)\d\d\b/, // Date after a name
     /\b\d{1,2}\/\d{1,2}\b/, // Date without a year
     /\d{1,4} ?[年月日년월일](?=[\d\s(]|$)/, // Chinese, Japanese or Korean date
     /\b\d{1,2}[:.h]\d\d(?: ?[ap]m)?\b/, // Time
     /\b(?:19|20)\d\d(?:[/-]\d{2,4})?\b/, // Year or season
     /\b(?:u-?|under[ -]?|sub-)\d{1,2}s?\b/, // Age group
+    /\b[jm]o\d{1,2}-\d\b/, // Dutch youth team
   ]
     .map(({ source }) => source)
     .join('|'),
@@ -29,6 +39,8 @@ const BRACKETED_TEXT = /[([]([^()[\]]*)[)\]]/g
 const PART_SEPARATOR = /(, ?| [-–—/] |: | {2,})/
 const LEADING_PUNCTUATION = /^[^\p{L}\d\ufffd"“]+/u
 const TRAILING_PUNCTUATION = /(?<=[^\s,;:#([/=|\-–—])[\s,;:#([/=|\-–—]+$/
+// A dotted leader or the end of a sentence. "Jr." and an initial keep their full stop.
+const TRAILING_DOTS = / ?\.{2,}$|(?<=\p{Ll}{2})\.$/u
 
 /** Converts Arabic-Indic and full-width digits, whose zeros are code points divisible by 16. */
 export function toAsciiDigits(text) {
@@ -63,10 +75,19 @@ export function removeOtherValues(text) {
   return text.replace(OTHER_VALUES, ' ')
 }
 
+function isQualifiedRole(text) {
+  const [qualifier, ...words] = splitWords(text)
+  return (
+    ROLE_QUALIFIER_WORDS.has(qualifier) &&
+    words.length > 0 &&
+    words.every((word) => ROLE_BASE_WORDS.has(word))
+  )
+}
+
 function isRole(text) {
   return text.split(/[/,&]/).every((part) => {
     const key = getLookupKey(part)
-    return ROLE_WORDS.has(key) || POSITION_CODES.has(key)
+    return ROLE_WORDS.has(key) || POSITION_CODES.has(key) || isQualifiedRole(part)
   })
 }
 
@@ -81,7 +102,10 @@ function isStandaloneRole(text) {
 }
 
 function trimPunctuation(text) {
-  return text.replace(LEADING_PUNCTUATION, '').replace(TRAILING_PUNCTUATION, '')
+  return text
+    .replace(LEADING_PUNCTUATION, '')
+    .replace(TRAILING_PUNCTUATION, '')
+    .replace(TRAILING_DOTS, '')
 }
 
 function removeRoleParts(text) {
@@ -94,11 +118,13 @@ function removeRoleParts(text) {
     .join('')
 }
 
-function removePositionCodes(text) {
+function removeRoleWords(text) {
   const words = text.split(' ')
   // In an upper-case name such as "CAM ST JOHN", a code cannot be told from a word.
   const isMixedCase = words.some((word) => hasLetter(word) && !/^[A-Z]+$/.test(word))
-  return words.filter((word) => !(word === 'GK' || (isMixedCase && isPositionCode(word)))).join(' ')
+  const isRoleWord = (word) =>
+    UNAMBIGUOUS_ROLE_WORDS.has(word.toLowerCase()) || (isMixedCase && isPositionCode(word))
+  return words.filter((word) => !isRoleWord(word)).join(' ')
 }
 
 /** Returns text without bullets, positions and captain marks; '' if no name remains. */
@@ -107,6 +133,6 @@ export function cleanName(text) {
     !hasContent(content) || isRole(content) ? ' ' : match,
   )
   const withoutRoles = removeRoleParts(withoutBrackets).replace(/\s+/g, ' ')
-  const name = trimPunctuation(removePositionCodes(withoutRoles))
+  const name = trimPunctuation(removeRoleWords(withoutRoles))
   return hasLetter(name) ? name.replace(/^["“]([^"“”]*)["”]$/, '$1') : ''
 }

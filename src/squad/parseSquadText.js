@@ -107,7 +107,8 @@ export function parseSquadText(text) {
     if (isSkipped(entry, isBeforeFirstPlayer)) {
       skippedLines.push(line)
     } else if (entry.players.length === 0) {
-      errors.push({ ...line, code: entry.errorCode ?? 'missingNumber' })
+      const code = entry.errorCode ?? (entry.isText ? 'notAPlayer' : 'missingNumber')
+      errors.push({ ...line, code })
     } else {
       isBeforeFirstPlayer = false
       for (const { number, name } of entry.players) {

@@ -36,6 +36,15 @@ describe('a list', () => {
     ['direction marks', '\u200f1 \u202aAna Costa\u202c\n\u200e7 Sam Reid'],
     ['carriage returns', '1 Ana Costa\r7 Sam Reid\r'],
     ['several players on a line', '1 Ana Costa, 7 Sam Reid'],
+    ['an Android chat timestamp', '09/01/2027, 10:15 - Coach: 1 Ana Costa\n7 Sam Reid'],
+    ['roles after the name', '1 Ana Costa gk\n7 Sam Reid Defender'],
+    ['position letters', '1 Ana Costa (G)\n7 Sam Reid (D/M)'],
+    ['two-word positions', '1 Ana Costa - Centre Mid\n7 Sam Reid (left wing)'],
+    ['dotted leaders', 'Ana Costa ..... 1\nSam Reid ..... 7'],
+    ['a final full stop', '1 Ana Costa,\n7 Sam Reid.'],
+    ['no space before the number', 'Ana Costa1\nSam Reid7'],
+    ['a note after the number', 'Ana Costa 1 (late)\nSam Reid 7'],
+    ['written dates of birth', '1 Ana Costa 3 Apr 2011\n7 Sam Reid 12 May 2011'],
     ['a count before each number', '1. 1 Ana Costa\n2. 7 Sam Reid'],
     ['a count and marked numbers', '1. Ana Costa #1\n2. Sam Reid #7'],
   ])('is read with %s', (_, text) => {
@@ -55,9 +64,38 @@ describe('a list', () => {
     'CAM ST JOHN',
     'Jan',
     'Sunday Okoro',
+    'Field',
+    'A. Day',
+    'Jan v Dijk',
   ])('keeps the name %s', (name) => {
     expect(parseSquadText(`7 ${name}`).players).toEqual([{ number: 7, name }])
   })
+
+  test.each(['Max de la Cruz', 'Kim min jae', 'Sam Reid (will be late)'])(
+    'does not take the name %s for a sentence',
+    (name) => {
+      expect(parseSquadText(`1 Ana Costa\n7 ${name}`).players[1]).toEqual({ number: 7, name })
+    },
+  )
+
+  test('reads long names in a list that is all lower case', () => {
+    expect(parseSquadText('1 ana maria costa\n7 sam reid').players).toHaveLength(2)
+  })
+
+  test('reads "Field 7" as a player inside a list of surnames', () => {
+    expect(parseSquadText('Costa 1\nField 7').players[1]).toEqual({ number: 7, name: 'Field' })
+  })
+
+  test('reads any name after a marked number', () => {
+    expect(parseSquadText('#7 Sam League').players).toEqual([{ number: 7, name: 'Sam League' }])
+  })
+
+  test.each(['1. Ana 7. Sam 9. Kim', '1 Ana / 7 Sam / 9 Kim', 'Subs: 1 Ana, 7 Sam and 9 Kim'])(
+    'reads three players from the line %s',
+    (text) => {
+      expect(parseSquadText(text).players.map(({ name }) => name)).toEqual(['Ana', 'Sam', 'Kim'])
+    },
+  )
 })
 
 describe('a table', () => {
@@ -73,6 +111,9 @@ describe('a table', () => {
     ['extra columns and no header', '1,GK,Ana Costa,2011-04-03\n7,MF,Sam Reid,2012-01-09'],
     ['a yes-or-no column and no header', '1,Ana,Costa,Yes\n7,Sam Reid,No'],
     ['a club column and no header', '1,Ana Costa,Riverside\n7,Sam Reid,Riverside'],
+    ['a leading club column and no header', 'Riverside,1,Ana Costa\nRiverside,7,Sam Reid'],
+    ['a position letter column and no header', '1,G,Ana Costa\n7,M,Sam Reid'],
+    ['an unknown name label', 'Team,Who,No\nRiverside,Ana Costa,1\nRiverside,Sam Reid,7'],
     ['a row index and a shirt column', 'No,Name,Shirt\n1,Ana Costa,1\n2,Sam Reid,7'],
     ['a row index and a number column', '#,Number,Name\n1,1,Ana Costa\n2,7,Sam Reid'],
     ['an unlabelled row index', ',number,name\n0,1,Ana Costa\n1,7,Sam Reid'],
@@ -130,6 +171,12 @@ describe('a heading', () => {
     'Venue: 12 Mill Lane',
     'Starting 11:',
     '4-4-2',
+    'Field 3',
+    'JO15-2',
+    '14 players today',
+    '7 pm at Mill Lane',
+    '7 January v Oakfield',
+    '12 Station Road',
   ])('%s is skipped above the first player', (text) => {
     expect(parseSquadText(`${text}\n1 Ana Costa\n7 Sam Reid`)).toEqual({
       players: ANA_AND_SAM,
@@ -149,6 +196,9 @@ describe('an error', () => {
   test.each([
     ['missingNumber', 'Kim Berg'],
     ['missingName', '9'],
+    ['notAPlayer', 'See you at 10'],
+    ['notAPlayer', 'Wir spielen auf Platz 2'],
+    ['notAPlayer', 'Field 3'],
     ['invalidNumber', '100 Kim Berg'],
     ['invalidNumber', '0 Kim Berg'],
     ['duplicateNumber', '1 Kim Berg'],

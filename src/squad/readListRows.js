@@ -1,35 +1,42 @@
 import { hasContent } from './cleanText'
 import { isMajority, isRowIndexSequence, isShirtNumber } from './columnValues'
+import { isNameLikeTitle, isSentence, isTitle, startsInLowerCase } from './detectTitles'
+import { findNameCells } from './findNameCells'
 import { readCellTokens, readTokens } from './readTokens'
-import { TITLE_MARKER_WORDS, TITLE_WORDS } from './vocabulary'
-import { splitWords } from './words'
 
 const NO_PLAYERS = { players: [] }
+const NOT_A_PLAYER = { players: [], isText: true }
+const MIN_UNDELIMITED_PLAYER_COUNT = 3
+const TRAILING_CONJUNCTION = / (and|&)$/
+const NOTE_AFTER_NUMBER = /\d \([^()\d]*\)$/
 const PUNCTUATED_LAST_NUMBER = /[([\-–—] ?\d+[)\]]?$/
 
 const isNumberToken = (token) => token?.number !== undefined
 const getNames = (tokens) => tokens.flatMap(({ name }) => name ?? [])
 
-function isTitle(name) {
-  const words = splitWords(name)
-  return (
-    name.includes(':') ||
-    words.every((word) => TITLE_WORDS.has(word)) ||
-    words.some((word) => TITLE_MARKER_WORDS.has(word))
-  )
+function isInlinePlayer({ number, name }) {
+  return number !== undefined && name !== undefined && !startsInLowerCase(name) && !isTitle(name)
 }
 
 /** Returns the players of a line such as "1 Ana, 7 Sam", or null for any other line. */
-function readInlinePlayers(cells, delimiter) {
+function readDelimitedPlayers(cells, delimiter) {
   if (cells.length < 2 || ![',', ';'].includes(delimiter)) return null
   const players = cells.map(readTokens).map((tokens) => {
     // Two cells with the number last may be "Sam 7, Age 14".
     const isOrderClear = isNumberToken(tokens[0]) || cells.length > 2
     return tokens.length === 2 && isOrderClear ? { ...tokens[0], ...tokens[1] } : {}
   })
-  const isPlayer = ({ number, name }) =>
-    number !== undefined && name !== undefined && !/^\p{Ll}/u.test(name) && !isTitle(name)
-  return players.every(isPlayer) ? players : null
+  return players.every(isInlinePlayer) ? players : null
+}
+
+/** Returns the players of "1 Ana 7 Sam and 9 Kim", or null. Two may be two teams side by side. */
+function readUndelimitedPlayers(tokens) {
+  if (tokens.length < 2 * MIN_UNDELIMITED_PLAYER_COUNT) return null
+  const players = Array.from({ length: Math.ceil(tokens.length / 2) }, (_, index) => ({
+    number: tokens[2 * index].number,
+    name: tokens[2 * index + 1]?.name?.replace(TRAILING_CONJUNCTION, ''),
+  }))
+  return players.every(isInlinePlayer) ? players : null
 }
 
 function tokenizeRow({ cells, delimiter }) {
@@ -38,12 +45,10 @@ function tokenizeRow({ cells, delimiter }) {
   if (cellTokens.some(isNumberToken)) return { tokens: cellTokens, isTabular: true }
 
   const text = filledCells.join(', ')
-  return {
-    text,
-    tokens: readTokens(text),
-    isTabular: false,
-    inlinePlayers: readInlinePlayers(filledCells, delimiter),
-  }
+  const tokens = readTokens(text)
+  const inlinePlayers =
+    readDelimitedPlayers(filledCells, delimiter) ?? readUndelimitedPlayers(tokens)
+  return { text, tokens, isTabular: false, inlinePlayers }
 }
 
 /** Detects "1. 7 Sam": a count directly before numbers that are all different. */
@@ -54,14 +59,6 @@ function hasRowIndexes(tokenRows) {
     isRowIndexSequence(pairs.map(([first]) => first.number)) &&
     new Set(pairs.map(([, second]) => second.number)).size === pairs.length
   )
-}
-
-/** Detects "7,Sam,Reid", as opposed to "7,Sam Reid,Riverside" and "7,Sam,Riverside". */
-function hasSplitNames(tokenRows) {
-  const nameRows = tokenRows.map(getNames).filter((names) => names.length > 1)
-  const secondNameCount = new Set(nameRows.map((names) => names[1])).size
-  const isSecondCellRepeated = nameRows.length > 2 && secondNameCount <= nameRows.length / 2
-  return !isMajority(nameRows, ([first]) => first.includes(' ')) && !isSecondCellRepeated
 }
 
 function findNumberCandidates(tokens, layout) {
@@ -75,40 +72,67 @@ function findNumberCandidates(tokens, layout) {
   return isShirtNumber(numbers[0]?.number) ? numbers.filter(({ number }) => number < 100) : numbers
 }
 
-function readRow({ text, tokens, isTabular, inlinePlayers }, layout) {
+/** Returns true if name, the text beside a number, is a title or a sentence. */
+function isOtherText(name, isNumberFirst, rowIndex, layout) {
+  if (isNameLikeTitle(name)) {
+    // "7 Field" is a player. "Field 7" is one only inside a list of the form "Reid 9".
+    return !isNumberFirst && !(layout.hasSurnamesFirst && rowIndex > layout.firstPlayerIndex)
+  }
+  return isTitle(name, isNumberFirst) || (layout.isCapitalized && isSentence(name, isNumberFirst))
+}
+
+function readRow({ text, tokens, isTabular, inlinePlayers }, rowIndex, layout) {
   if (inlinePlayers) return { players: inlinePlayers }
 
-  const names = getNames(tokens)
   const candidates = findNumberCandidates(tokens, layout)
-  if (candidates.length === 0 || (names.length > 0 && isTitle(names[0]))) return NO_PLAYERS
+  if (candidates.length === 0) return NO_PLAYERS
 
+  const names = getNames(tokens)
+  const name = (
+    names.length > 1 && isTabular ? names.slice(...layout.nameCells) : names.slice(0, 1)
+  ).join(' ')
   const [{ number, isMarked }] = candidates
   const isNumberFirst = isNumberToken(tokens[0])
-  const isNumberLast = isNumberToken(tokens[tokens.length - 1])
+  const isNumberLast = isNumberToken(tokens[tokens.length - 1]) || NOTE_AFTER_NUMBER.test(text)
   // In "Saturday 9 January" the number is part of a sentence.
-  if (!isTabular && !isNumberFirst && !isNumberLast && !isMarked) return NO_PLAYERS
+  if (!isTabular && !isNumberFirst && !isNumberLast && !isMarked) return NOT_A_PLAYER
+  // "#7 Sam League" is always a player, so that any name can be imported.
+  const isExplicit = isNumberFirst && isMarked
+  if (name !== '' && !isExplicit && isOtherText(name, isNumberFirst, rowIndex, layout))
+    return NOT_A_PLAYER
   if (candidates.length > 1) return { errorCode: 'severalNumbers' }
 
   return {
-    players: [
-      { number, name: names.slice(0, isTabular && layout.hasSplitNames ? 2 : 1).join(' ') },
-    ],
+    players: [{ number, name }],
     isNumberFirst,
     mayBeTitle: !isNumberFirst && !isMarked && (isTabular || !PUNCTUATED_LAST_NUMBER.test(text)),
   }
 }
 
+function detectLayout(tokenizedRows) {
+  const tokenRows = tokenizedRows.map(({ tokens }) => tokens)
+  const playerRows = tokenRows.filter(
+    (tokens) => tokens.some(isNumberToken) && !getNames(tokens).some(isNameLikeTitle),
+  )
+  const hasLowerCaseWord = (tokens) => getNames(tokens).join(' ').split(' ').some(startsInLowerCase)
+  return {
+    hasRowIndexes: hasRowIndexes(tokenRows),
+    nameCells: findNameCells(
+      tokenizedRows.filter(({ isTabular }) => isTabular).map(({ tokens }) => getNames(tokens)),
+    ),
+    isCapitalized: !isMajority(playerRows, hasLowerCaseWord),
+    hasSurnamesFirst: isMajority(playerRows, ([{ name }]) => name?.includes(' ') === false),
+    firstPlayerIndex: tokenRows.indexOf(playerRows[0]),
+  }
+}
+
 /**
  * Reads rows that have no header. Returns one reading per row: `{ errorCode }`, or
- * `{ players, isNumberFirst?, mayBeTitle? }` with no players if the row has no shirt number.
+ * `{ players, isNumberFirst?, mayBeTitle?, isText? }` with no players if the row has no shirt
+ * number. `isText` marks a row whose number is part of a title or a sentence.
  */
 export function readListRows(rows) {
   const tokenizedRows = rows.map(tokenizeRow)
-  const layout = {
-    hasRowIndexes: hasRowIndexes(tokenizedRows.map(({ tokens }) => tokens)),
-    hasSplitNames: hasSplitNames(
-      tokenizedRows.filter(({ isTabular }) => isTabular).map(({ tokens }) => tokens),
-    ),
-  }
-  return tokenizedRows.map((row) => readRow(row, layout))
+  const layout = detectLayout(tokenizedRows)
+  return tokenizedRows.map((row, index) => readRow(row, index, layout))
 }

@@ -26,14 +26,14 @@ function findNumberIndexes(rows, { numberColumns }) {
   return topColumns.slice(hasRowIndex ? 1 : 0).map(({ index }) => index)
 }
 
-function readName(cells, { nameIndexes, numberColumns }) {
-  if (nameIndexes.length > 0) {
-    return cleanName(nameIndexes.map((index) => cells[index] ?? '').join(' '))
-  }
-  const otherCells = cells.filter(
-    (_, index) => !numberColumns.some((column) => column.index === index),
-  )
-  return otherCells.map(cleanName).find(Boolean) ?? ''
+/** Without a name label, the names are in the column with the most distinct texts. */
+function findNameIndexes(rows, { nameIndexes, numberColumns, columnCount }) {
+  if (nameIndexes.length > 0) return nameIndexes
+  const textCounts = Array.from({ length: columnCount }, (_, index) => {
+    if (numberColumns.some((column) => column.index === index)) return -1
+    return new Set(rows.map(({ cells }) => cleanName(cells[index] ?? '')).filter(Boolean)).size
+  })
+  return [textCounts.indexOf(Math.max(...textCounts))]
 }
 
 function readRowWithoutNumberCell(cells, name) {
@@ -44,7 +44,7 @@ function readRowWithoutNumberCell(cells, name) {
   return isPlayerRow && reading.players?.length === 0 ? { errorCode: 'missingNumber' } : reading
 }
 
-function readRow(row, header, numberIndexes) {
+function readRow(row, header, { numberIndexes, nameIndexes }) {
   const { cells, delimiter } = row
   if (delimiter === null) return readListRows([row])[0]
   if (header.isRepeated || numberIndexes.length > 1) return { errorCode: 'severalNumbers' }
@@ -52,7 +52,7 @@ function readRow(row, header, numberIndexes) {
     return { errorCode: 'unknownNumberColumn' }
   }
 
-  const name = readName(cells, header)
+  const name = cleanName(nameIndexes.map((index) => cells[index] ?? '').join(' '))
   const numberCell = cells[numberIndexes[0]] ?? ''
   const number = readNumberCell(numberCell)
   if (number === null && /\d/.test(numberCell) && name !== '') return { errorCode: 'invalidNumber' }
@@ -65,6 +65,9 @@ function readRow(row, header, numberIndexes) {
 
 /** Reads the rows under header (see readHeader). Returns one reading per row, as readListRows. */
 export function readTableRows(rows, header) {
-  const numberIndexes = findNumberIndexes(rows, header)
-  return rows.map((row) => readRow(row, header, numberIndexes))
+  const columns = {
+    numberIndexes: findNumberIndexes(rows, header),
+    nameIndexes: findNameIndexes(rows, header),
+  }
+  return rows.map((row) => readRow(row, header, columns))
 }

@@ -5,8 +5,8 @@ const NUMBER_PREFIX =
   /(?<!\p{L})(?:(?:shirt|jersey) )?(?:#|no|nr|n°|num|number|n[uú]mero|nummer|shirt|jersey|dorsal|رقم|背番号|등번호)[.:]? ?(?=\d)/giu
 const NUMBER_SUFFIX = /\b(\d+) ?[番号번]/g
 const ZERO_FRACTION = /(?<=\d)\.0(?!\d)/g
-// "7Sam" and "山田10" have an implied space; "1st", "7v7" and "U15" have none.
-const IMPLIED_SPACE = /(?<=\d)(?=\p{Lo}|\p{Lu}\p{Ll})|(?<=\p{Lo})(?=\d)/gu
+// "7Sam", "7SAM", "Sam7" and "山田10" have an implied space; "1st", "7v7" and "U15" have none.
+const IMPLIED_SPACE = /(?<=\d)(?=\p{Lo}|\p{Lu}\p{Ll}|\p{Lu}{3})|(?<=\p{Lo}|\p{Ll}{2})(?=\d)/gu
 const NUMBER_TOKEN = /(#\d+(?![\p{L}\d])|(?<![\p{L}\d])\d+(?![\p{L}\d]))/u
 const NUMBER_CELL = /^(?:'|="|\()?#?(\d+)(?:[.,]0+)?[.):"]?$/
 const WRITTEN_DATE = /^\W*\d{1,2}\.? (?:de )?\p{L}+\.?,? (?:de )?20[2-9]\d\b/u

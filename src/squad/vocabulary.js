@@ -17,7 +17,7 @@ export const NUMBER_WORDS = createKeySet(`
 export const NUMBER_QUALIFIER_WORDS = createKeySet('player de del da do du di na اللاعب')
 
 export const FULL_NAME_HEADERS = createKeySet(`
-  name names player players player-name players-name full-name nombre nombre-completo jugador
+  athlete name names player players player-name players-name full-name nombre nombre-completo jugador
   jugadora nombre-y-apellidos nombre-del-jugador nome nome-completo jogador jogadora atleta nom
   nom-complet nom-prénom nom-et-prénom nom-du-joueur joueur joueuse spieler spielerin spielername
   giocatore giocatrice calciatore nome-e-cognome cognome-e-nome naam speler speelster
@@ -43,9 +43,9 @@ export const POSITION_CODES = createKeySet(`
 
 /** Positions and roles, recognized in brackets, after a separator or in a cell of their own. */
 export const ROLE_WORDS = createKeySet(`
-  c vc cap capt captain vice-captain goalkeeper goalkeepers keeper goalie defender defenders defence
+  c g d m f p vc cap capt captain vice-captain goalkeeper goalkeepers keeper goalie defender defenders defence
   defense midfielder midfielders midfield forward forwards striker strikers attacker attack winger
-  centre-back center-back left-back right-back full-back starter sub subs substitute substitutes
+  sweeper full-back wing-back starter sub subs substitute substitutes
   bench portero portera defensa centrocampista delantero capitán suplente suplentes goleiro
   guarda-redes zagueiro atacante capitão gardien défenseur milieu attaquant capitaine remplaçant
   remplaçants torwart abwehr mittelfeld sturm kapitän ersatz portiere difensore attaccante capitano
@@ -53,6 +53,17 @@ export const ROLE_WORDS = createKeySet(`
   napastnik kapitan målvakt mittfältare anfallare kapten avbytare kaleci defans forvet kaptan yedek
   kiper bek gelandang penyerang cadangan 主将 キャプテン 골키퍼 주장 门将 守门员 后卫 中场 前锋 队长
   替补 حارس حارس-مرمى مدافع وسط مهاجم قائد`)
+
+/** The two halves of a role such as "Left wing". */
+export const ROLE_QUALIFIER_WORDS = createKeySet(
+  'left right centre center central defensive attacking',
+)
+export const ROLE_BASE_WORDS = createKeySet(`
+  back half defender mid midfield midfielder wing winger forward`)
+
+/** Roles that are never a surname, and so are recognized directly after a name. */
+export const UNAMBIGUOUS_ROLE_WORDS = createKeySet(`
+  gk goalkeeper goalie defender midfielder captain capt`)
 
 /** The values of a column such as "Captain" or "Available". */
 export const BOOLEAN_WORDS = createKeySet('yes no true false ja nein nee oui non')
@@ -62,14 +73,21 @@ export const NAME_LIKE_MONTHS = createKeySet(
   'jan mar march apr april may mai jun june jul july aug august',
 )
 
-/** Text made only of these words is a title, as in "Round 3" or "9 January". */
+/** Words of titles that are also names. */
+export const NAME_LIKE_TITLE_WORDS = createKeySet('day week field court page round sunday ko platz')
+
+/** Text made only of these words and the ones above is a title, as in "Pitch 3" or "9 January". */
 export const TITLE_WORDS = createKeySet(`
-  round week game match day pitch field court group age year season team squad starting first total
-  players a side kick off ko meet at am pm date time of number no saturday sunday sat january
-  february september october november december feb sept oct nov dec runde platz januar februar
-  oktober dezember enero febrero janvier février 人制`)
+  game match pitch group age year season team squad starting first total a side kick off meet at am pm
+  date time of number no saturday sat january february september october november december feb sept
+  oct nov dec runde januar februar oktober dezember enero febrero janvier février 人制`)
+
+/** The words of a name that are written in lower case. */
+export const NAME_PARTICLES = createKeySet(`
+  van von vom v vd der den de del della delle di da das do dos du la las le los el al ben bin binti
+  bint ibn ter ten te t het in op zu und y e i af av`)
 
 /** Text that contains one of these words is a title, as in "1. FC Köln". */
 export const TITLE_MARKER_WORDS = createKeySet(`
-  fc afc sv tsv vs versus united league division cup matchday gameweek lineup spieltag jornada
+  players road avenue stadium fc afc sv tsv vs versus united league division cup matchday gameweek lineup spieltag jornada
   rodada journée giornata speelronde kolejka omgång hafta`)

@@ -340,7 +340,7 @@ export default {
       abandoned: '中止',
     },
     tabs: { events: 'イベント', workout: 'ワークアウト', map: 'マップ' },
-    exports: { report: '報告書PDF', card: 'SNS画像', replay: 'リプレイ' },
+    exports: { report: '報告書PDF', card: '画像', replay: 'リプレイ' },
     breaks: {
       half1: 'ハーフタイム',
       half2: '規定時間の終了',
