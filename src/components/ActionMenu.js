@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useI18n } from '../i18n'
 import { SCREEN_PADDING, useThemedStyles } from '../theme'
 import { ListRow } from './ListRow'
+import { useKeyboardDismissal } from './useKeyboardDismissal'
 
 /**
  * The long-press and overflow menu, as a bottom sheet within reach of the thumb.
@@ -14,6 +15,7 @@ export function ActionMenu({ visible, title, actions, onDismiss }) {
   const { t } = useI18n()
   const styles = useThemedStyles(createStyles)
   const insets = useSafeAreaInsets()
+  useKeyboardDismissal(visible)
   if (!visible) return null
 
   function runAction(action) {

@@ -1,24 +1,62 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { Dialog, Portal } from 'react-native-paper'
+import { Dialog, Modal, Portal } from 'react-native-paper'
 
-/** A dialog with a scrolling body. Without `onDismiss` it cannot be dismissed. */
-export function AppDialog({ visible, title, actions, onDismiss, children }) {
+import { useI18n } from '../i18n'
+import { useThemedStyles } from '../theme'
+import { useKeyboardDismissal } from './useKeyboardDismissal'
+
+/**
+ * A dialog with a scrolling body. Without `onDismiss` it cannot be dismissed. `hasDividers` marks
+ * the edges of a body that may be longer than the screen.
+ */
+export function AppDialog({
+  visible,
+  title,
+  actions,
+  hasDividers,
+  scrollViewRef,
+  onDismiss,
+  children,
+}) {
+  const { t } = useI18n()
+  const styles = useThemedStyles(createStyles)
+  useKeyboardDismissal(visible)
   if (!visible) return null
   return (
     <Portal>
-      <Dialog visible dismissable={Boolean(onDismiss)} onDismiss={onDismiss} style={styles.dialog}>
-        <Dialog.Title>{title}</Dialog.Title>
-        <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+      {/* Paper's Dialog does not pass on a label for the backdrop, which would stay English. */}
+      <Modal
+        visible
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.actions.close')}
+        contentContainerStyle={styles.dialog}
+      >
+        <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+        <ScrollView
+          ref={scrollViewRef}
+          persistentScrollbar
+          style={hasDividers && styles.dividers}
+          contentContainerStyle={styles.body}
+        >
           {children}
         </ScrollView>
         <View style={styles.actions}>{actions}</View>
-      </Dialog>
+      </Modal>
     </Portal>
   )
 }
 
-const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', marginHorizontal: 20 },
-  body: { paddingHorizontal: 24 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 12 },
-})
+const createStyles = (colors) =>
+  StyleSheet.create({
+    dialog: {
+      maxHeight: '85%',
+      marginHorizontal: 20,
+      borderRadius: 28,
+      backgroundColor: colors.surface,
+    },
+    title: { marginTop: 24 },
+    dividers: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.outlineVariant },
+    body: { paddingHorizontal: 24 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 12 },
+  })

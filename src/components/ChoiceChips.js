@@ -17,7 +17,6 @@ export function ChoiceChips({ label, options, value, onChange }) {
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            hitSlop={4}
             style={[styles.chip, isSelected && styles.selectedChip]}
             onPress={() => onChange(option.value)}
           >
@@ -37,9 +36,9 @@ const createStyles = (colors) =>
     chip: {
       justifyContent: 'center',
       maxWidth: '100%',
-      minHeight: 40,
+      minHeight: 44,
       paddingHorizontal: 14,
-      borderRadius: 20,
+      borderRadius: 22,
       backgroundColor: colors.primaryContainer,
     },
     selectedChip: { backgroundColor: colors.primary },

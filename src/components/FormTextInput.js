@@ -2,6 +2,8 @@ import { useController } from 'react-hook-form'
 import { View } from 'react-native'
 import { HelperText, TextInput } from 'react-native-paper'
 
+import { useAnnouncement } from './useAnnouncement'
+
 /**
  * A labelled text field of a react-hook-form form. The field's error message, which the form's
  * resolver supplies already translated, replaces `hint`.
@@ -12,6 +14,7 @@ export function FormTextInput({ control, name, label, hint, style, ...inputProps
     fieldState: { error },
   } = useController({ control, name })
   const helperText = error?.message ?? hint
+  useAnnouncement(error?.message)
   return (
     <View style={style}>
       <TextInput
@@ -26,7 +29,7 @@ export function FormTextInput({ control, name, label, hint, style, ...inputProps
         {...inputProps}
       />
       {helperText && (
-        <HelperText type={error ? 'error' : 'info'} padding="none" aria-live="polite">
+        <HelperText type={error ? 'error' : 'info'} padding="none">
           {helperText}
         </HelperText>
       )}

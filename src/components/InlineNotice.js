@@ -3,6 +3,7 @@ import { Icon, Text, useTheme } from 'react-native-paper'
 
 import { CARD_RADIUS } from '../theme'
 import { Button } from './Button'
+import { useAnnouncement } from './useAnnouncement'
 
 function getToneStyle(tone, colors) {
   return {
@@ -16,11 +17,12 @@ function getToneStyle(tone, colors) {
 export function InlineNotice({ tone = 'info', message, action, children }) {
   const { colors } = useTheme()
   const [icon, iconColor, backgroundColor] = getToneStyle(tone, colors)
+  useAnnouncement(message)
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <View style={styles.row}>
         <Icon source={icon} size={20} color={iconColor} />
-        <Text role="alert" aria-live="polite" variant="bodyMedium" style={styles.message}>
+        <Text role="alert" variant="bodyMedium" style={styles.message}>
           {message}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
@@ -6,10 +7,20 @@ import { MIN_TOUCH_SIZE } from '../theme'
 import { AppDialog } from './AppDialog'
 import { Button } from './Button'
 
+const MAX_OPTIONS_WITHOUT_DIVIDERS = 5
+// The half row shows that the list continues above.
+const SELECTED_OPTION_OFFSET = 2.5 * MIN_TOUCH_SIZE
+
 /** A single choice from `options` ([{ value, label }]). Choosing also dismisses the dialog. */
 export function OptionDialog({ visible, title, options, value, onChange, onDismiss }) {
   const { t } = useI18n()
   const { colors } = useTheme()
+  const scrollViewRef = useRef(null)
+
+  function scrollToOption({ nativeEvent: { layout } }) {
+    const y = Math.max(0, layout.y - SELECTED_OPTION_OFFSET)
+    scrollViewRef.current?.scrollTo({ y, animated: false })
+  }
 
   function selectOption(option) {
     onDismiss()
@@ -20,6 +31,8 @@ export function OptionDialog({ visible, title, options, value, onChange, onDismi
     <AppDialog
       visible={visible}
       title={title}
+      hasDividers={options.length > MAX_OPTIONS_WITHOUT_DIVIDERS}
+      scrollViewRef={scrollViewRef}
       onDismiss={onDismiss}
       actions={<Button mode="text" label={t('common.actions.cancel')} onPress={onDismiss} />}
     >
@@ -32,6 +45,7 @@ export function OptionDialog({ visible, title, options, value, onChange, onDismi
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
+              onLayout={isSelected ? scrollToOption : undefined}
               onPress={() => selectOption(option)}
             >
               <View style={styles.option}>

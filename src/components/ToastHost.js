@@ -1,4 +1,5 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Icon, Text, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
@@ -39,11 +40,13 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets()
+  // The library's own avoidKeyboard works only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      bottomOffset={Math.max(insets.bottom + TAB_BAR_CLEARANCE, keyboardHeight + SCREEN_PADDING)}
     />
   )
 }

@@ -48,7 +48,7 @@ export function createColorRoles(keyColors) {
     secondaryContainer: primaryContainer,
     onSecondaryContainer: primary,
     error,
-    errorContainer: mixColors(surface, error, 0.12),
+    errorContainer: mixColors(surface, SIGNAL_COLORS.redCard, 0.16),
     onErrorContainer: error,
     warning,
     warningContainer: mixColors(surface, SIGNAL_COLORS.addedTime, 0.16),

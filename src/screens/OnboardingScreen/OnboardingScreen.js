@@ -5,7 +5,13 @@ import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch } from 'react-redux'
 
-import { BottomBar, Button, useLayoutSize, WatchIllustration } from '../../components'
+import {
+  BottomBar,
+  Button,
+  useAnnouncement,
+  useLayoutSize,
+  WatchIllustration,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import { updateSettings } from '../../redux'
 import { useThemedStyles } from '../../theme'
@@ -32,6 +38,8 @@ export function OnboardingScreen() {
   const dispatch = useDispatch()
   const [slideIndex, setSlideIndex] = useState(0)
   const { key, Illustration } = SLIDES[slideIndex]
+  const title = t(`onboarding.slides.${key}.title`)
+  useAnnouncement(title)
 
   const showNextSlide = () => setSlideIndex(Math.min(slideIndex + 1, LAST_INDEX))
   const showPreviousSlide = () => setSlideIndex(Math.max(slideIndex - 1, 0))
@@ -49,7 +57,7 @@ export function OnboardingScreen() {
             <View style={styles.hero}>
               <Illustration size={height * ILLUSTRATION_HEIGHT_FRACTION} />
             </View>
-            <View aria-live="polite" style={styles.texts}>
+            <View style={styles.texts}>
               <View
                 accessible
                 role="img"
@@ -67,7 +75,7 @@ export function OnboardingScreen() {
                 ))}
               </View>
               <Text role="heading" variant="displaySmall" maxFontSizeMultiplier={1.5}>
-                {t(`onboarding.slides.${key}.title`)}
+                {title}
               </Text>
               <Text variant="bodyLarge" style={styles.message}>
                 {t(`onboarding.slides.${key}.message`)}

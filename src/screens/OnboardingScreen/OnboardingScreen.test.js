@@ -1,27 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
-import { advanceTime, renderApps } from '../../../test/renderApps'
+import { launchPhone, tapLabel } from '../../../test/phoneActions'
 
 function renderNewInstall() {
-  return renderApps({ devices: ['phone'], settings: { isOnboardingComplete: false } })
-}
-
-async function pressLabels(...labels) {
-  for (const label of labels) {
-    fireEvent.press(screen.getByLabelText(label))
-    await advanceTime(0)
-  }
+  return launchPhone({ settings: { isOnboardingComplete: false } })
 }
 
 test('leads through four slides to the match list', async () => {
   await renderNewInstall()
-  await pressLabels('Next', 'Next', 'Next', 'Get started')
+  for (const label of ['Next', 'Next', 'Next', 'Get started']) await tapLabel(label)
   expect(screen.getByTestId('tab-matches')).toBeOnTheScreen()
 })
 
 test('does not show the slides again after Skip and a restart', async () => {
   const { restartApp } = await renderNewInstall()
-  await pressLabels('Skip')
+  await tapLabel('Skip')
   await restartApp('phone')
   expect(screen.getByTestId('tab-matches')).toBeOnTheScreen()
 })
