@@ -3,17 +3,13 @@ import { useSelector } from 'react-redux'
 
 import { selectIsSubscribed } from '../redux'
 
-/**
- * requireSubscription(route) opens `route` ({ name, params }), through the paywall for a free user.
- * Without `route`, a purchase returns to the current screen.
- */
+/** requireSubscription() opens the paywall for a free user. A purchase returns to this screen. */
 export function useSubscriptionGate() {
   const navigation = useNavigation()
   const isSubscribed = useSelector(selectIsSubscribed)
 
-  function requireSubscription(route) {
-    if (!isSubscribed) navigation.navigate('Paywall', { nextRoute: route })
-    else if (route) navigation.navigate(route.name, route.params)
+  function requireSubscription() {
+    if (!isSubscribed) navigation.navigate('Paywall')
   }
 
   return { isSubscribed, requireSubscription }

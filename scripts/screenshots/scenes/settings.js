@@ -29,6 +29,10 @@ const settingsScenes = [
   { name: 'settings-free', setup: FREE_USER, run: openSettings },
   { name: 'settings-expired', setup: { subscription: 'expired' }, run: openSettings },
   { name: 'settings-language', run: (preview) => openFromSettings(preview, 'setting-language') },
+  {
+    name: 'settings-season-start',
+    run: (preview) => openFromSettings(preview, 'setting-seasonStartMonth'),
+  },
   { name: 'settings-guide', run: (preview) => openFromSettings(preview, 'open-watch-guide') },
   {
     name: 'settings-guide-vibrations',
@@ -61,6 +65,16 @@ const paywallScenes = [
       await openPaywall(preview)
     },
   })),
+  {
+    name: 'paywall-purchase-slow',
+    setup: FREE_USER,
+    async run(preview) {
+      await setStoreBehavior(preview, 'slow')
+      await openPaywall(preview)
+      await preview.phone.getByTestId('paywall-purchase').click()
+      await preview.phone.getByText(preview.t('paywall.notices.slow')).waitFor()
+    },
+  },
   ...['pending', 'cancelled', 'refused'].map((behavior) => ({
     name: `paywall-purchase-${behavior}`,
     setup: FREE_USER,

@@ -26,12 +26,12 @@ const BENEFIT_ICONS = {
   workout: 'heart-pulse',
   history: 'history',
 }
-// The illustration shrinks on a short screen, to keep the purchase button in view.
+// The illustration and the title shrink on a short screen, to keep the purchase button in view.
 const SHORT_SCREEN_HEIGHT = 760
 const ERROR_NOTICES = ['offline', 'refused']
 
-/** Once the user is subscribed, opens the route's `nextRoute` or else goes back. */
-export function PaywallScreen({ navigation, route }) {
+/** Once the user is subscribed, goes back to the feature that was locked. */
+export function PaywallScreen({ navigation }) {
   const { t } = useI18n()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
@@ -40,15 +40,14 @@ export function PaywallScreen({ navigation, route }) {
   const isFocused = useIsFocused()
   const isSubscribed = useSelector(selectIsSubscribed)
   const { plans, request, notice, reloadPlans, purchase, restore } = useBillingRequests()
-  const { nextRoute } = route.params
 
   useEffect(() => {
     if (!isSubscribed || !isFocused) return
     showToast(t('paywall.unlocked'))
-    if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params)
-    else navigation.goBack()
-  }, [isSubscribed, isFocused, nextRoute, navigation, t])
+    navigation.goBack()
+  }, [isSubscribed, isFocused, navigation, t])
 
+  const isShortScreen = height > 0 && height < SHORT_SCREEN_HEIGHT
   const noticeElement = notice && (
     <InlineNotice
       tone={ERROR_NOTICES.includes(notice) ? 'error' : 'info'}
@@ -60,10 +59,10 @@ export function PaywallScreen({ navigation, route }) {
     <View testID="paywall" onLayout={onLayout} style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.hero}>
-          <WatchIllustration size={height > 0 && height < SHORT_SCREEN_HEIGHT ? 104 : 216} />
+          <WatchIllustration size={isShortScreen ? 104 : 216} />
           <Text
             role="heading"
-            variant="displaySmall"
+            variant={isShortScreen ? 'headlineLarge' : 'displaySmall'}
             maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
@@ -79,14 +78,16 @@ export function PaywallScreen({ navigation, route }) {
         </View>
 
         <View style={[styles.body, { paddingBottom: insets.bottom + 8 }]}>
-          {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
-            <View key={benefit} style={styles.benefit}>
-              <Icon source={icon} size={22} color={colors.primary} />
-              <Text variant="bodyLarge" style={styles.benefitText}>
-                {t(`paywall.benefits.${benefit}`)}
-              </Text>
-            </View>
-          ))}
+          <View style={styles.benefits}>
+            {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
+              <View key={benefit} style={styles.benefit}>
+                <Icon source={icon} size={22} color={colors.primary} />
+                <Text variant="bodyLarge" style={styles.benefitText}>
+                  {t(`paywall.benefits.${benefit}`)}
+                </Text>
+              </View>
+            ))}
+          </View>
 
           {plans ? (
             <PurchaseForm plans={plans} request={request} onPurchase={purchase}>
@@ -134,6 +135,7 @@ const createStyles = (colors) =>
     closeAction: { position: 'absolute', top: 4, start: 4 },
     title: { color: colors.onHero, textAlign: 'center' },
     body: { flexGrow: 1, gap: 10, padding: SCREEN_PADDING, backgroundColor: colors.background },
+    benefits: { gap: 10, paddingBottom: 6 },
     benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     benefitText: { flexShrink: 1 },
     links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -8 },

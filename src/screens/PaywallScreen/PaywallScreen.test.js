@@ -1,19 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
-import { advanceTime, renderApps } from '../../../test/renderApps'
-
-async function pressLabel(label) {
-  fireEvent.press(screen.getByLabelText(label))
-  await advanceTime(500)
-}
+import { launchPhone, tapLabel, tapTestId } from '../../../test/phoneActions'
+import { advanceTime } from '../../../test/renderApps'
 
 async function openPaywall({ subscription = 'free', storeBehavior = 'normal' } = {}) {
-  const { environment } = await renderApps({ devices: ['phone'], subscription })
+  const { environment } = await launchPhone({ subscription })
   const { billing } = environment.phone
   billing.setStoreBehavior(storeBehavior)
-  await pressLabel('Settings')
-  fireEvent.press(screen.getByTestId('settings-subscribe'))
-  await advanceTime(500)
+  await tapTestId('tab-settings')
+  await tapTestId('settings-subscribe')
   return billing
 }
 
@@ -31,14 +27,14 @@ test('offers no trial to a user who has had one', async () => {
 
 test('purchases the selected plan', async () => {
   const billing = await openPaywall()
-  await pressLabel('Monthly, £2.99 a month, 7 days free')
-  await pressLabel('Start free trial')
+  await tapLabel('Monthly, £2.99 a month, 7 days free')
+  await tapLabel('Start free trial')
   expect(await billing.getEntitlement()).toMatchObject({ active: true, plan: 'monthly' })
 })
 
 test('returns to the previous screen after a purchase', async () => {
   await openPaywall()
-  await pressLabel('Start free trial')
+  await tapLabel('Start free trial')
   expect(screen.getByText('Manage subscription')).toBeOnTheScreen()
 })
 
@@ -50,7 +46,7 @@ test.each([
 ])('explains a purchase that is %s', async (storeBehavior, expectedMessage) => {
   const billing = await openPaywall()
   billing.setStoreBehavior(storeBehavior)
-  await pressLabel('Start free trial')
+  await tapLabel('Start free trial')
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
 })
 
@@ -63,18 +59,26 @@ test('says that it is waiting when the store is slow', async () => {
 test('loads the plans on retry once the store is reachable', async () => {
   const billing = await openPaywall({ storeBehavior: 'offline' })
   billing.setStoreBehavior('normal')
-  await pressLabel('Try again')
+  await tapLabel('Try again')
   expect(screen.getByText('£19.99 a year')).toBeOnTheScreen()
 })
 
 test('leaves the user free when there is nothing to restore', async () => {
   await openPaywall()
-  await pressLabel('Restore')
+  await tapLabel('Restore')
   expect(screen.getByText('No subscription was found for this store account.')).toBeOnTheScreen()
+})
+
+test('announces the result of a request to the screen reader', async () => {
+  await openPaywall()
+  await tapLabel('Restore')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'No subscription was found for this store account.',
+  )
 })
 
 test('opens the privacy page in the app', async () => {
   await openPaywall()
-  await pressLabel('Privacy')
+  await tapLabel('Privacy')
   expect(screen.getByText('What is stored')).toBeOnTheScreen()
 })
