@@ -1,5 +1,5 @@
 import { useId } from 'react'
-import Svg, { Circle, ClipPath, Defs, G, Rect, Text } from 'react-native-svg'
+import Svg, { Circle, ClipPath, Defs, G, Path, Rect, Text } from 'react-native-svg'
 
 import { FONT_FAMILIES, KIT_COLORS, WATCH_COLORS } from '../theme'
 
@@ -55,10 +55,22 @@ export function WatchIllustration({ size }) {
       <FigureText x={108} y={120} fontSize={19} fill={WATCH_COLORS.secondaryText}>
         +1:20
       </FigureText>
-      <FigureText x={86} y={170} fontSize={38}>
+      <Path
+        d="M35 108v11m6 -11v11M171 114h.1m6 0h.1m6 0h.1"
+        stroke={WATCH_COLORS.secondaryText}
+        strokeWidth={3.5}
+        strokeLinecap="round"
+      />
+      <FigureText x={60} y={158} fontSize={14}>
+        RIV
+      </FigureText>
+      <FigureText x={156} y={158} fontSize={14}>
+        OAK
+      </FigureText>
+      <FigureText x={88} y={170} fontSize={38}>
         2
       </FigureText>
-      <FigureText x={130} y={170} fontSize={38}>
+      <FigureText x={126} y={170} fontSize={38}>
         1
       </FigureText>
     </Svg>

@@ -4,11 +4,12 @@ import { HelperText, TextInput } from 'react-native-paper'
 
 import { useI18n } from '../../i18n'
 import { MAX_LENGTHS } from '../../schemas'
-import { SCREEN_PADDING } from '../../theme'
+import { SCREEN_PADDING, useThemedStyles } from '../../theme'
 
 /** Saves as the user types, like every other setting. `value` is the trimmed name. */
 export function RefereeNameField({ value, onChange }) {
   const { t } = useI18n()
+  const styles = useThemedStyles(createStyles)
   const [typedText, setTypedText] = useState(value)
 
   function changeText(text) {
@@ -27,6 +28,7 @@ export function RefereeNameField({ value, onChange }) {
         maxLength={MAX_LENGTHS.name}
         // A backup import can change `value` while this screen is open.
         value={typedText.trim() === value ? typedText : value}
+        style={styles.input}
         onChangeText={changeText}
       />
       <HelperText type="info" padding="none">
@@ -36,4 +38,8 @@ export function RefereeNameField({ value, onChange }) {
   )
 }
 
-const styles = StyleSheet.create({ field: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12 } })
+const createStyles = (colors) =>
+  StyleSheet.create({
+    field: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+    input: { backgroundColor: colors.surface },
+  })

@@ -7,7 +7,7 @@ import { useThemedStyles } from '../../theme'
 
 const MS_PER_DP = 24
 
-/** Draws the pattern of an alert kind to scale: a bar for each pulse. */
+/** Draws the pattern of a vibration kind to scale: a bar for each pulse. */
 export function VibrationRow({ kind }) {
   const { t } = useI18n()
   const styles = useThemedStyles(createStyles)
@@ -20,6 +20,7 @@ export function VibrationRow({ kind }) {
         role="img"
         aria-label={t('guide.vibrations.pulses', { count: pulseCount })}
         style={styles.pattern}
+        testID={`vibration-${kind}`}
       >
         {pattern.map((durationMs, index) => (
           <View

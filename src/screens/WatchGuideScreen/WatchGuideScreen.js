@@ -13,7 +13,15 @@ const GESTURE_ICONS = {
   },
   crown: { pause: 'arrow-up', undo: 'arrow-down', goal: 'arrow-u-down-right' },
 }
-const VIBRATION_KINDS = [
+const CROWN_VIBRATION_KINDS = [
+  'crownToggle',
+  'crownHome',
+  'crownAway',
+  'crownCancel',
+  'crownUndo',
+  'refusal',
+]
+const ALERT_KINDS = [
   'periodWarning',
   'periodEnd',
   'addedTimeWarning',
@@ -45,8 +53,13 @@ export function WatchGuideScreen({ navigation }) {
             ))}
           </Section>
         ))}
+        <Section title={t('guide.vibrations.crownTitle')}>
+          {CROWN_VIBRATION_KINDS.map((kind) => (
+            <VibrationRow key={kind} kind={kind} />
+          ))}
+        </Section>
         <Section title={t('guide.vibrations.title')}>
-          {VIBRATION_KINDS.map((kind) => (
+          {ALERT_KINDS.map((kind) => (
             <VibrationRow key={kind} kind={kind} />
           ))}
         </Section>
