@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, IconButton, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 
-import { Kit } from '../../components'
+import { getFixtureName, Kit } from '../../components'
 import { useI18n } from '../../i18n'
 import { selectIsPresetOnWatch, selectWatchStatus } from '../../redux'
 import { CARD_RADIUS, MIN_TOUCH_SIZE, SCREEN_PADDING, useThemedStyles } from '../../theme'
@@ -29,10 +29,7 @@ export function PresetCard({ preset, onPress, onOpenMenu }) {
 
   const syncText = t(`presets.watchStatus.${syncStatus}`)
   const syncColor = syncStatus === 'received' ? colors.primary : colors.onSurfaceVariant
-  const teams = t('presets.list.teams', {
-    home: preset.homeName || t('common.sides.home'),
-    away: preset.awayName || t('common.sides.away'),
-  })
+  const teams = getFixtureName(preset, t)
   const details = [
     t('presets.aSide', { size: preset.teamSize }),
     t('presets.list.timing', { periods: preset.periods, minutes: preset.periodMin }),

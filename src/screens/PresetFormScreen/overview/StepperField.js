@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form'
 import { StyleSheet, TextInput, View } from 'react-native'
 import { IconButton, Text, useTheme } from 'react-native-paper'
 
+import { useAnnouncement } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { RANGES } from '../../../schemas'
 import { FIGURE_FONT, MIN_TOUCH_SIZE, SCREEN_PADDING, useThemedStyles } from '../../../theme'
@@ -21,6 +22,7 @@ export function StepperField({ name, label, description, unit, isHidden, onChang
     field: { ref, value, onChange: updateField, onBlur },
     fieldState: { error },
   } = useController({ name })
+  useAnnouncement(error?.message)
   if (isHidden && !error) return null
 
   const { min, max } = RANGES[name]
@@ -79,7 +81,7 @@ export function StepperField({ name, label, description, unit, isHidden, onChang
         </View>
       </View>
       {error && (
-        <Text aria-live="polite" variant="bodySmall" style={[styles.errorText, styles.error]}>
+        <Text variant="bodySmall" style={[styles.errorText, styles.error]}>
           {error.message}
         </Text>
       )}

@@ -6,14 +6,14 @@ import { Kit } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { CARD_RADIUS, useThemedStyles } from '../../../theme'
 import { formatKitName } from '../kits'
+import { useDraftTeam } from '../useDraftTeam'
 
 export function TeamTile({ side, onPress }) {
   const { t, isRightToLeft } = useI18n()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
-  const [name, kitColors, players] = useWatch({
-    name: [`${side}Name`, `${side}Colors`, `${side}Players`],
-  })
+  const { name, kitColors } = useDraftTeam(side)
+  const players = useWatch({ name: `${side}Players` })
   const squadText =
     players.length > 0
       ? t('presets.list.playerCount', { count: players.length })
@@ -24,7 +24,7 @@ export function TeamTile({ side, onPress }) {
     <TouchableRipple
       borderless
       role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.join(', ')}
       style={styles.tile}
       onPress={onPress}
       testID={`team-tile-${side}`}
@@ -37,7 +37,7 @@ export function TeamTile({ side, onPress }) {
           maxFontSizeMultiplier={1.5}
           style={styles.name}
         >
-          {name.trim() || t(`common.sides.${side}`)}
+          {name}
         </Text>
         <View style={styles.link}>
           <Text variant="labelMedium" style={styles.linkText}>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import { readFileAtUri } from '../../../../dev/files.fake'
 import {
   buildPresetWithSquad,
   enterText,
@@ -65,6 +66,14 @@ test('previews a CSV file', async () => {
   documentPicker.setNextFile('team.csv', 'Name,Shirt\r\nSam Reid,7\r\n')
   await pressLabel('Choose a CSV file')
   expect(screen.getByText('Sam Reid')).toBeOnTheScreen()
+})
+
+test('deletes the picker’s copy of the file', async () => {
+  const pickFile = jest.spyOn(documentPicker, 'pickFile')
+  documentPicker.setNextFile('team.csv', '7,Sam Reid')
+  await pressLabel('Choose a CSV file')
+  const { uri } = await pickFile.mock.results[0].value
+  expect(() => readFileAtUri(uri)).toThrow('No file exists')
 })
 
 test.each([

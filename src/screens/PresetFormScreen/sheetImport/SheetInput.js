@@ -10,7 +10,7 @@ import { readSheetFile } from './readSheetFile'
 /** Calls onPreview(text, result) once the pasted text or the picked file has been parsed. */
 export function SheetInput({ text, onChangeText, onPreview }) {
   const { t } = useI18n()
-  const { documentPicker, files } = useServices()
+  const { documentPicker, temporaryFiles } = useServices()
   const [errorMessage, setErrorMessage] = useState(null)
   const [isReadingFile, setIsReadingFile] = useState(false)
 
@@ -28,7 +28,7 @@ export function SheetInput({ text, onChangeText, onPreview }) {
     try {
       const file = await documentPicker.pickFile()
       if (!file) return
-      const fileText = await readSheetFile(files, file)
+      const fileText = await readSheetFile(temporaryFiles, file)
       if (fileText === null) setErrorMessage(t('squad.import.errors.textTooLong'))
       else previewText(fileText, t('squad.import.fileEmpty'))
     } catch {

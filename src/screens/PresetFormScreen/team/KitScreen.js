@@ -1,4 +1,3 @@
-import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
@@ -7,17 +6,17 @@ import { useI18n } from '../../../i18n'
 import { SIDES } from '../../../match'
 import { KitClashNotice } from '../KitClashNotice'
 import { useDraftField } from '../useDraftField'
+import { useDraftTeam } from '../useDraftTeam'
 import { ColorPicker } from './ColorPicker'
 import { DraftAppBar } from './DraftAppBar'
 
 function KitPreview({ side, isEdited }) {
-  const { t } = useI18n()
-  const [name, kitColors] = useWatch({ name: [`${side}Name`, `${side}Colors`] })
+  const { name, kitColors } = useDraftTeam(side)
   return (
     <View style={styles.preview}>
       <Kit colors={kitColors} size={isEdited ? 88 : 48} />
       <Text variant={isEdited ? 'titleMedium' : 'bodyMedium'} numberOfLines={1} style={styles.name}>
-        {name.trim() || t(`common.sides.${side}`)}
+        {name}
       </Text>
     </View>
   )
@@ -54,8 +53,8 @@ export function KitScreen({ route }) {
           onChange={(color) => changeColors(mainColor, color)}
           testID="second-color"
         />
-        <KitClashNotice />
       </ScrollContent>
+      <KitClashNotice isPinned />
     </>
   )
 }

@@ -45,6 +45,7 @@ export function TeamScreen({ navigation, route }) {
       <DraftAppBar title={t(`presets.team.title.${side}`)} doneTestID="team-done" />
       <Animated.ScrollView
         ref={scrollViewRef}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}
