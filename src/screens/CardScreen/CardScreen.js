@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { AppBar, MatchLoader } from '../../components'
-import { SubscriptionLock } from '../../components/SubscriptionLock'
+import { AppBar, MatchLoader, SubscriptionLock } from '../../components'
 import { useI18n } from '../../i18n'
 import { CardEditor } from './CardEditor'
 

@@ -1,5 +1,4 @@
-import { getCompetitionName, getTeamName } from '../../components'
-import { formatGoalMinute, getScorerName } from '../../components/goalText'
+import { formatGoalMinute, getCompetitionName, getScorerName, getTeamName } from '../../components'
 import {
   formatEventMinute,
   getScoringSide,
@@ -54,7 +53,8 @@ function getFigures({ workoutTotals, presetSnapshot: preset }, summary, { t, for
   return [
     hasDistance && createFigure('distance', format.distance(workoutTotals.distanceM, unit)),
     hasDistance && createFigure('sprints', format.number(workoutTotals.sprints)),
-    (summary.isScoreRecorded || cardCount > 0) && createFigure('cards', format.number(cardCount)),
+    (summary.isScoreRecorded || cardCount > 0) &&
+      createFigure(cardCount === 1 ? 'card' : 'cards', format.number(cardCount)),
     createFigure('format', `${preset.periods} × ${preset.periodMin}′`),
     createFigure('teamSize', format.number(preset.teamSize)),
   ]

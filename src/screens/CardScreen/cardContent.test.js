@@ -73,6 +73,11 @@ test('shows the cards, the format and the team size without a track', () => {
   expect(getFigureValues()).toEqual(['0', '2 × 45′', '11'])
 })
 
+test('labels a single card in the singular', () => {
+  const events = [buildEvent({ type: 'yellow' })]
+  expect(getContent({ events }).figures[0]).toEqual({ label: 'Card', value: '1' })
+})
+
 test('omits the cards when events were not recorded', () => {
   expect(getFigureValues({ isScoreRecorded: false })).toEqual(['2 × 45′', '11'])
 })

@@ -1,8 +1,7 @@
 import { useTheme } from 'react-native-paper'
 import { Circle, G, Line, Rect, Text } from 'react-native-svg'
 
-import { Pitch } from '../../components'
-import { PitchPlayers } from '../../components/PitchPlayers'
+import { Pitch, PitchPlayers } from '../../components'
 import { useI18n } from '../../i18n'
 import { formatEventMinute } from '../../match'
 import { FONT_FAMILIES, getContrastingTextColor } from '../../theme'

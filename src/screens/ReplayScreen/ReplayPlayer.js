@@ -1,10 +1,10 @@
-import { useEffect, useMemo } from 'react'
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native'
+import { useMemo } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useLayoutSize } from '../../components'
+import { useAnnouncement, useLayoutSize } from '../../components'
 import { useI18n } from '../../i18n'
 import { createTimeline, getReplayFrame } from '../../replay'
 import { SCREEN_PADDING, useThemedStyles } from '../../theme'
@@ -15,12 +15,6 @@ import { ReplayPitch } from './ReplayPitch'
 import { Scoreboard } from './Scoreboard'
 import { GoalList, ShootoutTally } from './TeamTallies'
 import { usePlayback } from './usePlayback'
-
-function useAnnouncement(text) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text)
-  }, [text])
-}
 
 export function ReplayPlayer({ script, expiresAt }) {
   const { t, format } = useI18n()

@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
-import { AppBar, EmptyState, LoadingState, MatchLoader, ScrollContent } from '../../components'
-import { SubscriptionLock } from '../../components/SubscriptionLock'
+import {
+  AppBar,
+  EmptyState,
+  LoadingState,
+  MatchLoader,
+  ScrollContent,
+  SubscriptionLock,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import { createReplay, openReplay } from '../../redux'
 import { ReplayPlayer } from './ReplayPlayer'

@@ -1,5 +1,4 @@
-import { getTeamName } from '../../components'
-import { formatGoalMinute, getScorerName } from '../../components/goalText'
+import { formatGoalMinute, getScorerName, getTeamName } from '../../components'
 import { formatEventMinute, getPeriodKey } from '../../match'
 
 function joinParts(parts) {
