@@ -2,7 +2,8 @@ import { Directory, File, FileMode } from 'expo-file-system'
 
 const CHUNK_BYTES = 256 * 1024
 // Bounds the memory that a picked file without line breaks can take.
-const MAX_LINE_LENGTH = 8 * 1024 * 1024
+const MAX_LINE_BYTES = 8 * 1024 * 1024
+const LINE_FEED = 0x0a
 
 function createParentDirectory(file) {
   file.parentDirectory.create({ intermediates: true, idempotent: true })
@@ -24,21 +25,28 @@ async function* readChunks(uri) {
   }
 }
 
-/** Yields the lines without their '\n'. Throws a RangeError for a line over MAX_LINE_LENGTH. */
+function concatBytes(first, second) {
+  const bytes = new Uint8Array(first.length + second.length)
+  bytes.set(first)
+  bytes.set(second, first.length)
+  return bytes
+}
+
+/** Yields the lines without their '\n'. Throws a RangeError for a line over MAX_LINE_BYTES. */
 async function* readLines(uri) {
   const decoder = new TextDecoder()
-  let partialLine = ''
-  for await (const bytes of readChunks(uri)) {
-    const lines = decoder.decode(bytes, { stream: true }).split('\n')
-    lines[0] = partialLine + lines[0]
-    partialLine = lines.pop()
-    yield* lines
-    if (partialLine.length > MAX_LINE_LENGTH) {
-      throw new RangeError(`A line of ${uri} is longer than ${MAX_LINE_LENGTH} characters`)
+  let partialLine = new Uint8Array()
+  for await (const chunk of readChunks(uri)) {
+    // Only whole lines are decoded, because Expo's TextDecoder is much slower with `stream: true`.
+    const bytes = concatBytes(partialLine, chunk)
+    const endIndex = bytes.lastIndexOf(LINE_FEED)
+    if (endIndex !== -1) yield* decoder.decode(bytes.subarray(0, endIndex)).split('\n')
+    partialLine = bytes.subarray(endIndex + 1)
+    if (partialLine.length > MAX_LINE_BYTES) {
+      throw new RangeError(`A line of ${uri} is longer than ${MAX_LINE_BYTES} bytes`)
     }
   }
-  partialLine += decoder.decode()
-  if (partialLine) yield partialLine
+  if (partialLine.length > 0) yield decoder.decode(partialLine)
 }
 
 /** Returns the `files` service. Paths are relative to `rootDirectory`, such as Paths.document. */
