@@ -73,6 +73,7 @@ module.exports = defineConfig([
     files: ['**/*.config.js', 'plugins/**', 'watch/plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['scripts/benchmark/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.test.js', 'test/**/*.js'],
     ignores: ['test/e2e/**'],
