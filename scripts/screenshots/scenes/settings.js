@@ -69,7 +69,9 @@ const paywallScenes = [
     name: 'paywall-purchase-slow',
     setup: FREE_USER,
     async run(preview) {
-      await setStoreBehavior(preview, 'slow')
+      await preview.evaluateEnvironment(({ phone }) => {
+        phone.billing.purchase = () => new Promise(() => {})
+      })
       await openPaywall(preview)
       await preview.phone.getByTestId('paywall-purchase').click()
       await preview.phone.getByText(preview.t('paywall.notices.slow')).waitFor()

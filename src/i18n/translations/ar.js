@@ -87,7 +87,7 @@ export default {
     },
     choosePlan: 'اختر خطة',
     plans: { monthly: 'شهري', yearly: 'سنوي' },
-    prices: { monthly: '%{price} شهريًا', yearly: '%{price} سنويًا' },
+    prices: { monthly: '\u2068%{price}\u2069 شهريًا', yearly: '\u2068%{price}\u2069 سنويًا' },
     trial: {
       zero: '%{count} يوم مجانًا',
       one: 'يوم واحد مجانًا',
@@ -129,6 +129,7 @@ export default {
       trial: 'تجربة مجانية',
       active: 'مشترك',
       manage: 'إدارة الاشتراك',
+      manageDescription: 'اعرف موعد الدفعة التالية أو ألغِ الاشتراك',
     },
     referee: {
       title: 'الحكم',
@@ -535,7 +536,7 @@ export default {
       emptyTitle: 'لا قوالب بعد',
       emptyMessage:
         'اضبط الأوقات والأطقم وقوائم اللاعبين قبل يوم المباراة. تُرسل إلى ساعتك عند الحفظ.',
-      timing: '\u2066%{periods} × %{minutes}\u2069 د',
+      timing: '%{periods} × %{minutes} د',
       playerCount: {
         zero: 'لا لاعبين',
         one: 'لاعب واحد',
@@ -588,6 +589,7 @@ export default {
       minuteRange: 'اختر عدد دقائق بين %{min} و%{max}',
       playerRange: 'اختر عدد لاعبين بين %{min} و%{max}',
       minAboveTeamSize: 'لا يمكن أن يزيد الحد الأدنى على عدد لاعبي الفريق (%{size})',
+      setUpTeam: 'الاسم والطقم والقائمة',
     },
     team: {
       title: { home: 'الفريق المضيف', away: 'الفريق الضيف' },

@@ -129,6 +129,7 @@ export default {
       trial: 'Kostenlose Testphase',
       active: 'Abonniert',
       manage: 'Abo verwalten',
+      manageDescription: 'Nächste Zahlung ansehen oder kündigen',
     },
     referee: {
       title: 'Schiedsrichter',
@@ -551,6 +552,7 @@ export default {
       minuteRange: 'Wähle %{min} bis %{max} Minuten',
       playerRange: 'Wähle %{min} bis %{max} Spieler',
       minAboveTeamSize: 'Die Mindestzahl darf nicht über %{size} Spielern pro Team liegen',
+      setUpTeam: 'Name, Trikot, Kader',
     },
     team: { title: { home: 'Heimteam', away: 'Gastteam' }, name: 'Teamname', done: 'Fertig' },
     kit: {

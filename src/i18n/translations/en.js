@@ -542,6 +542,7 @@ export default {
       minuteRange: 'Choose between %{min} and %{max} minutes',
       playerRange: 'Choose between %{min} and %{max} players',
       minAboveTeamSize: 'The minimum cannot be more than the %{size} players a side',
+      setUpTeam: 'Name, kit, squad',
     },
     team: { title: { home: 'Home team', away: 'Away team' }, name: 'Team name', done: 'Done' },
     kit: {
@@ -720,6 +721,7 @@ export default {
       trial: 'Free trial',
       active: 'Subscribed',
       manage: 'Manage subscription',
+      manageDescription: 'See your next payment date, or cancel',
     },
     referee: {
       title: 'Referee',

@@ -553,6 +553,7 @@ export default {
       minuteRange: 'Elige entre %{min} y %{max} minutos',
       playerRange: 'Elige entre %{min} y %{max} jugadores',
       minAboveTeamSize: 'El mínimo no puede superar los %{size} jugadores por equipo',
+      setUpTeam: 'Nombre, colores, plantilla',
     },
     team: {
       title: { home: 'Equipo local', away: 'Equipo visitante' },
@@ -738,6 +739,7 @@ export default {
       trial: 'Prueba gratis',
       active: 'Suscripción activa',
       manage: 'Gestionar suscripción',
+      manageDescription: 'Consulta la fecha del próximo pago o cancela',
     },
     referee: {
       title: 'Árbitro',

@@ -549,6 +549,7 @@ export default {
       minuteRange: 'Choisissez entre %{min} et %{max} minutes',
       playerRange: 'Choisissez entre %{min} et %{max} joueurs',
       minAboveTeamSize: 'Le minimum ne peut pas dépasser les %{size} joueurs par équipe',
+      setUpTeam: 'Nom, maillot, effectif',
     },
     team: {
       title: { home: 'Équipe à domicile', away: 'Équipe à l’extérieur' },
@@ -740,6 +741,7 @@ export default {
       trial: 'Essai gratuit',
       active: 'Abonnement actif',
       manage: 'Gérer l’abonnement',
+      manageDescription: 'Voir la date du prochain paiement ou résilier',
     },
     referee: {
       title: 'Arbitre',

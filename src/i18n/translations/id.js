@@ -537,6 +537,7 @@ export default {
       minuteRange: 'Pilih antara %{min} dan %{max} menit',
       playerRange: 'Pilih antara %{min} dan %{max} pemain',
       minAboveTeamSize: 'Minimum tidak boleh melebihi %{size} pemain per tim',
+      setUpTeam: 'Nama, seragam, skuad',
     },
     team: {
       title: { home: 'Tim tuan rumah', away: 'Tim tamu' },
@@ -718,6 +719,7 @@ export default {
       trial: 'Uji coba gratis',
       active: 'Langganan aktif',
       manage: 'Kelola langganan',
+      manageDescription: 'Lihat tanggal pembayaran berikutnya atau batalkan',
     },
     referee: {
       title: 'Wasit',

@@ -550,6 +550,7 @@ export default {
       minuteRange: 'Scegli tra %{min} e %{max} minuti',
       playerRange: 'Scegli tra %{min} e %{max} calciatori',
       minAboveTeamSize: 'Il minimo non può superare %{size} calciatori per squadra',
+      setUpTeam: 'Nome, divisa, rosa',
     },
     team: {
       title: { home: 'Squadra di casa', away: 'Squadra ospite' },
@@ -738,6 +739,7 @@ export default {
       trial: 'Prova gratuita',
       active: 'Abbonamento attivo',
       manage: 'Gestisci abbonamento',
+      manageDescription: 'Vedi la data del prossimo pagamento o disdici',
     },
     referee: {
       title: 'Arbitro',

@@ -122,6 +122,7 @@ export default {
       trial: '無料体験中',
       active: '登録済み',
       manage: 'サブスクリプションを管理',
+      manageDescription: '次回の支払日の確認や解約',
     },
     referee: {
       title: '主審',
@@ -532,6 +533,7 @@ export default {
       minuteRange: '%{min}～%{max}分で選んでください',
       playerRange: '%{min}～%{max}人で選んでください',
       minAboveTeamSize: '最少人数は1チームの人数（%{size}人）以下にしてください',
+      setUpTeam: '名前・色・選手',
     },
     team: {
       title: { home: 'ホームチーム', away: 'アウェイチーム' },

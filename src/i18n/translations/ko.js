@@ -122,6 +122,7 @@ export default {
       trial: '무료 체험 중',
       active: '구독 중',
       manage: '구독 관리',
+      manageDescription: '다음 결제일 확인 또는 해지',
     },
     referee: {
       title: '주심',
@@ -532,6 +533,7 @@ export default {
       minuteRange: '%{min}~%{max}분 중에서 선택하세요',
       playerRange: '%{min}~%{max}명 중에서 선택하세요',
       minAboveTeamSize: '최소 인원은 팀당 인원 %{size}명보다 많을 수 없습니다',
+      setUpTeam: '이름, 유니폼, 명단',
     },
     team: { title: { home: '홈팀', away: '원정팀' }, name: '팀 이름', done: '완료' },
     kit: {

@@ -130,6 +130,7 @@ export default {
       trial: 'Gratis proefperiode',
       active: 'Geabonneerd',
       manage: 'Abonnement beheren',
+      manageDescription: 'Bekijk je volgende betaaldatum of zeg op',
     },
     referee: {
       title: 'Scheidsrechter',
@@ -548,6 +549,7 @@ export default {
       minuteRange: 'Kies %{min} tot %{max} minuten',
       playerRange: 'Kies %{min} tot %{max} spelers',
       minAboveTeamSize: 'Het minimum kan niet hoger zijn dan de %{size} spelers per team',
+      setUpTeam: 'Naam, tenue, selectie',
     },
     team: { title: { home: 'Thuisteam', away: 'Uitteam' }, name: 'Teamnaam', done: 'Klaar' },
     kit: {

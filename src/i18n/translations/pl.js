@@ -127,6 +127,7 @@ export default {
       trial: 'Darmowy okres próbny',
       active: 'Subskrypcja aktywna',
       manage: 'Zarządzaj subskrypcją',
+      manageDescription: 'Sprawdź datę następnej płatności lub anuluj',
     },
     referee: {
       title: 'Sędzia',
@@ -573,6 +574,7 @@ export default {
       minuteRange: 'Wybierz od %{min} do %{max} minut',
       playerRange: 'Wybierz od %{min} do %{max} zawodników',
       minAboveTeamSize: 'Minimum nie może przekraczać liczby zawodników w drużynie (%{size})',
+      setUpTeam: 'Nazwa, strój, skład',
     },
     team: { title: { home: 'Gospodarze', away: 'Goście' }, name: 'Nazwa drużyny', done: 'Gotowe' },
     kit: {

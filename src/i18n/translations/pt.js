@@ -543,6 +543,7 @@ export default {
       minuteRange: 'Escolha entre %{min} e %{max} minutos',
       playerRange: 'Escolha entre %{min} e %{max} jogadores',
       minAboveTeamSize: 'O mínimo não pode passar dos %{size} jogadores por equipe',
+      setUpTeam: 'Nome, uniforme, elenco',
     },
     team: {
       title: { home: 'Equipe da casa', away: 'Equipe visitante' },
@@ -728,6 +729,7 @@ export default {
       trial: 'Teste grátis',
       active: 'Assinatura ativa',
       manage: 'Gerenciar assinatura',
+      manageDescription: 'Veja a data do próximo pagamento ou cancele',
     },
     referee: {
       title: 'Árbitro',

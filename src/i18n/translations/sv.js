@@ -123,6 +123,7 @@ export default {
       trial: 'Gratis provperiod',
       active: 'Aktiv prenumeration',
       manage: 'Hantera prenumeration',
+      manageDescription: 'Se nästa betalningsdatum eller säg upp',
     },
     referee: {
       title: 'Domare',
@@ -537,6 +538,7 @@ export default {
       minuteRange: 'Välj mellan %{min} och %{max} minuter',
       playerRange: 'Välj mellan %{min} och %{max} spelare',
       minAboveTeamSize: 'Minsta antal kan inte vara fler än lagets %{size} spelare',
+      setUpTeam: 'Namn, dräkt, trupp',
     },
     team: { title: { home: 'Hemmalag', away: 'Bortalag' }, name: 'Lagnamn', done: 'Klar' },
     kit: {

@@ -122,6 +122,7 @@ export default {
       trial: 'Ücretsiz deneme',
       active: 'Abonelik etkin',
       manage: 'Aboneliği yönet',
+      manageDescription: 'Sonraki ödeme tarihini görün veya iptal edin',
     },
     referee: {
       title: 'Hakem',
@@ -537,6 +538,7 @@ export default {
       minuteRange: '%{min} ile %{max} dakika arasında seçin',
       playerRange: '%{min} ile %{max} oyuncu arasında seçin',
       minAboveTeamSize: 'En az oyuncu sayısı, takım başına %{size} oyuncudan fazla olamaz',
+      setUpTeam: 'Ad, forma, kadro',
     },
     team: {
       title: { home: 'Ev sahibi takım', away: 'Deplasman takımı' },

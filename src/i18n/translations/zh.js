@@ -122,6 +122,7 @@ export default {
       trial: '免费试用中',
       active: '已订阅',
       manage: '管理订阅',
+      manageDescription: '查看下次付款日期或取消订阅',
     },
     referee: {
       title: '裁判员',
@@ -498,6 +499,7 @@ export default {
       minuteRange: '请选择 %{min} 至 %{max} 分钟',
       playerRange: '请选择 %{min} 至 %{max} 人',
       minAboveTeamSize: '最少人数不能超过每队的 %{size} 人',
+      setUpTeam: '队名、球衣、名单',
     },
     team: { title: { home: '主队', away: '客队' }, name: '球队名称', done: '完成' },
     kit: {

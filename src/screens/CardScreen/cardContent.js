@@ -25,10 +25,11 @@ function groupByScorer(goals) {
 function createScorerRow(goals, preset, t) {
   const minutes = goals.map((goal) => formatGoalMinute(goal, preset, t))
   const fitsRow = goals.length <= MAX_MINUTES_PER_ROW
-  return {
-    name: getScorerName(goals[0], t),
-    detail: fitsRow ? minutes.join(', ') : `×${goals.length}`,
-  }
+  const name = getScorerName(goals[0], t)
+  if (!fitsRow) return { name, detail: `×${goals.length}` }
+  // Without the dot, "No. 9" and "15′" would read as one number.
+  const separator = name && !goals[0].playerName ? '· ' : ''
+  return { name, detail: separator + minutes.join(', ') }
 }
 
 function getScorerRows({ events, presetSnapshot }, side, t) {

@@ -71,7 +71,8 @@ export function getCaption({ scene, clockSec, outcomeFraction }, script, t) {
   }
 }
 
-/** Returns "Okafor 33′ (pen)". */
+/** Returns "Okafor 33′ (pen)", or "No. 9 · 33′" so that the two numbers stay apart. */
 export function describeGoal(goal, preset, t) {
-  return [getScorerName(goal, t), formatGoalMinute(goal, preset, t)].filter(Boolean).join(' ')
+  const parts = [getScorerName(goal, t), formatGoalMinute(goal, preset, t)]
+  return goal.playerName ? parts.join(' ') : joinParts(parts)
 }

@@ -44,6 +44,6 @@ test('opens the store’s subscription page', async () => {
   const { environment } = await renderApps({ devices: ['phone'] })
   const openManagement = jest.spyOn(environment.phone.billing, 'openManagement')
   await openSettings()
-  fireEvent.press(screen.getByLabelText('Manage subscription'))
+  fireEvent.press(screen.getByLabelText(/^Manage subscription/))
   expect(openManagement).toHaveBeenCalledTimes(1)
 })

@@ -52,6 +52,7 @@ export function SubscriptionSection() {
         icon="open-in-new"
         role="link"
         label={t('settings.subscription.manage')}
+        description={t('settings.subscription.manageDescription')}
         onPress={openManagement}
       />
     </Section>

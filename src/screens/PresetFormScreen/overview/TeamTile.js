@@ -14,10 +14,10 @@ export function TeamTile({ side, onPress }) {
   const styles = useThemedStyles(createStyles)
   const { name, kitColors } = useDraftTeam(side)
   const players = useWatch({ name: `${side}Players` })
+  const isNamed = useWatch({ name: `${side}Name` }).trim() !== ''
+  const emptySquadText = isNamed ? t('presets.form.addSquad') : t('presets.form.setUpTeam')
   const squadText =
-    players.length > 0
-      ? t('presets.list.playerCount', { count: players.length })
-      : t('presets.form.addSquad')
+    players.length > 0 ? t('presets.list.playerCount', { count: players.length }) : emptySquadText
   const labelParts = [t(`presets.team.title.${side}`), name, formatKitName(kitColors, t), squadText]
 
   return (
