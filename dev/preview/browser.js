@@ -32,6 +32,16 @@ export function downloadFile({ name, mimeType, text }) {
   Object.assign(document.createElement('a'), { href, download: name }).click()
 }
 
+// Paper positions a text field's label, and the gap in the outline behind it, with `left`.
+const RIGHT_TO_LEFT_LABEL_SHEET = new CSSStyleSheet()
+RIGHT_TO_LEFT_LABEL_SHEET.replaceSync(`
+  [data-testid='phone-device'] [data-testid*='-label-'] { left: auto !important; right: 0; }
+  [data-testid='phone-device'] [data-testid$='-label-background'] {
+    left: auto !important;
+    right: 8px;
+  }
+`)
+
 /**
  * react-native-web ignores I18nManager. On a device, right-to-left also makes `textAlign: 'left'`
  * mean the start edge and `right` the end edge, which the libraries rely on.
@@ -39,6 +49,7 @@ export function downloadFile({ name, mimeType, text }) {
 export function applyLayoutDirection(isRightToLeft) {
   I18nManager.isRTL = isRightToLeft
   I18nManager.getConstants = () => ({ isRTL: isRightToLeft })
+  document.adoptedStyleSheets = isRightToLeft ? [RIGHT_TO_LEFT_LABEL_SHEET] : []
 
   for (const rule of document.getElementById('react-native-stylesheet').sheet.cssRules) {
     const logicalAlignment = { left: 'start', right: 'end' }[rule.style?.textAlign]

@@ -18,6 +18,8 @@ const createStyles = (colors) =>
       gap: 8,
       paddingTop: 12,
       paddingHorizontal: SCREEN_PADDING,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
   })

@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
+import { useI18n } from '../i18n'
 import { CARD_RADIUS, SCREEN_PADDING, useThemedStyles } from '../theme'
 
 /** The small capitals above a section, or at the top of a card. */
 export function SectionHeading({ style, children }) {
+  const { isRightToLeft } = useI18n()
   const styles = useThemedStyles(createStyles)
   return (
-    <Text role="heading" variant="labelMedium" style={[styles.heading, style]}>
+    <Text
+      role="heading"
+      variant="labelMedium"
+      style={[styles.heading, !isRightToLeft && styles.spaced, style]}
+    >
       {children}
     </Text>
   )
@@ -27,7 +33,9 @@ export function Section({ title, isPadded, style, children }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     section: { gap: 8 },
-    heading: { color: colors.onSurfaceVariant, textTransform: 'uppercase', letterSpacing: 0.6 },
+    heading: { color: colors.onSurfaceVariant, textTransform: 'uppercase' },
+    // Letter spacing would disconnect Arabic letters.
+    spaced: { letterSpacing: 0.6 },
     card: { backgroundColor: colors.surface, borderRadius: CARD_RADIUS, overflow: 'hidden' },
     paddedCard: { padding: SCREEN_PADDING, gap: 12 },
   })

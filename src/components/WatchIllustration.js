@@ -4,6 +4,7 @@ import Svg, { Circle, ClipPath, Defs, G, Path, Rect, Text } from 'react-native-s
 import { FONT_FAMILIES, KIT_COLORS, WATCH_COLORS } from '../theme'
 
 const CASE_COLOR = '#46504B'
+const LEFT_TO_RIGHT = { direction: 'ltr' }
 const RING_RADIUS = 90
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS
 
@@ -15,7 +16,7 @@ function FigureText({ fill = WATCH_COLORS.text, ...textProps }) {
 export function WatchIllustration({ size }) {
   const clipId = useId()
   return (
-    <Svg width={size} height={size} viewBox="0 0 216 216" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 216 216" style={LEFT_TO_RIGHT} aria-hidden>
       <Defs>
         <ClipPath id={clipId}>
           <Circle cx={108} cy={108} r={83} />
