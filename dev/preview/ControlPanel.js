@@ -1,6 +1,5 @@
 import { PanelButton, PanelChoice, PanelGroup, PanelRow } from './PanelControls'
 
-const MINUTE_MS = 60_000
 const ON_OFF_OPTIONS = [
   [true, 'On'],
   [false, 'Off'],
@@ -23,17 +22,6 @@ const PERMISSION_OPTIONS = [
   ['granted', 'Granted'],
   ['denied', 'Denied'],
   ['undetermined', 'Not asked'],
-]
-const SPEED_OPTIONS = [
-  [1, '1×'],
-  [10, '10×'],
-  [60, '60×'],
-]
-const SKIP_OPTIONS = [
-  [1, '1 min'],
-  [10, '10 min'],
-  [44, '44 min'],
-  [25 * 60, '25 h'],
 ]
 const SCREEN_OPTIONS = [
   ['192 round', '192'],
@@ -81,26 +69,12 @@ export function ControlPanel({ controller }) {
         </PanelRow>
       </PanelGroup>
 
-      <PanelGroup title="Time">
-        <PanelChoice
-          label="Speed"
-          options={SPEED_OPTIONS}
-          value={clock.getSpeed()}
-          onChange={createHandler(clock.setSpeed)}
-        />
-        <PanelChoice
-          label="Skip ahead"
-          options={SKIP_OPTIONS}
-          onChange={createHandler((minutes) => clock.skip(minutes * MINUTE_MS))}
-        />
-      </PanelGroup>
-
       <PanelGroup title="Watch">
         <PanelChoice
           label="Bluetooth"
           options={ON_OFF_OPTIONS}
           value={connection.isConnected()}
-          onChange={createHandler(connection.setConnected)}
+          onChange={controller.setConnected}
         />
         <PanelChoice
           label="Ambient mode"

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, Text, View } from 'react-native'
 
 import PhoneApp from '../../App'
 import WatchApp from '../../watch/App'
@@ -16,7 +16,7 @@ export function PhoneScreen({ services, style }) {
 
   return (
     <View testID="phone-device" dir={isRightToLeft ? 'rtl' : 'ltr'} style={[styles.screen, style]}>
-      {services && <PhoneApp services={services} />}
+      {services ? <PhoneApp services={services} /> : <Text style={styles.loading}>Loading…</Text>}
     </View>
   )
 }
@@ -51,5 +51,6 @@ export function WatchScreen({ services, size, isRound }) {
 
 const styles = StyleSheet.create({
   screen: { overflow: 'hidden', backgroundColor: '#000000' },
+  loading: { margin: 'auto', color: '#FFFFFF' },
   watchCase: { alignSelf: 'center', padding: 12, backgroundColor: '#2A2E2C' },
 })

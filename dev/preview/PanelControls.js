@@ -6,6 +6,7 @@ export function PanelButton({ label, isSelected, onPress }) {
   return (
     <Pressable
       role="button"
+      aria-pressed={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
@@ -63,7 +64,7 @@ const styles = StyleSheet.create({
   title: { ...text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 15 },
   text,
   row: { flexDirection: 'row', gap: 8 },
-  rowLabel: { ...text, width: 84, paddingTop: 6, color: '#56675E' },
+  rowLabel: { ...text, width: 88, paddingTop: 6, color: '#56675E' },
   buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: {
     paddingHorizontal: 11,

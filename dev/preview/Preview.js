@@ -5,6 +5,7 @@ import { ControlPanel } from './ControlPanel'
 import { PhoneScreen, WatchScreen } from './DeviceScreens'
 import { PanelChoice } from './PanelControls'
 import { SharedFilePanel } from './SharedFilePanel'
+import { TimePanel } from './TimePanel'
 import { WatchPanel } from './WatchPanel'
 
 const SIDE_BY_SIDE_MIN_WIDTH = 800
@@ -22,12 +23,7 @@ function WatchColumn({ controller, state }) {
         size={state.watchSize}
         isRound={state.isWatchRound}
       />
-      {state.sharedFile && (
-        <SharedFilePanel
-          file={state.sharedFile}
-          onClose={() => controller.update({ sharedFile: null })}
-        />
-      )}
+      <TimePanel controller={controller} />
       <WatchPanel watch={state.environment.watch} />
     </>
   )
@@ -43,6 +39,7 @@ function SideBySideLayout({ controller, state }) {
         <WatchColumn controller={controller} state={state} />
       </View>
       <View style={styles.controlColumn}>
+        <SharedFilePanel controller={controller} />
         <ControlPanel controller={controller} />
       </View>
     </ScrollView>
@@ -63,6 +60,7 @@ function PagedLayout({ controller, state }) {
         <ControlPanel controller={controller} />
       </ScrollView>
       <View style={styles.pageBar}>
+        <SharedFilePanel controller={controller} />
         <PanelChoice label="Show" options={PAGE_OPTIONS} value={page} onChange={setPage} />
       </View>
     </View>
@@ -93,10 +91,10 @@ const styles = StyleSheet.create({
     borderRadius: 32,
     backgroundColor: '#2A2E2C',
   },
-  watchColumn: { width: 300, gap: 12 },
+  watchColumn: { width: 320, gap: 12 },
   controlColumn: { width: 420, gap: 12 },
   visible: { flex: 1 },
   hidden: { display: 'none' },
   pageContent: { gap: 12, padding: 16, paddingTop: 64 },
-  pageBar: { padding: 12, paddingBottom: 36 },
+  pageBar: { gap: 12, padding: 12, paddingBottom: 36 },
 })

@@ -3,8 +3,10 @@ import { Image, Platform, StyleSheet } from 'react-native'
 import { downloadFile, printHtml } from './browser'
 import { PanelButton, PanelGroup, PanelRow, PanelText } from './PanelControls'
 
-/** Stands for the share sheet: names the last shared file and, in a browser, saves it. */
-export function SharedFilePanel({ file, onClose }) {
+/** Replaces the share sheet: names the last shared file and, in a browser, saves it. */
+export function SharedFilePanel({ controller }) {
+  const file = controller.getState().sharedFile
+  if (!file) return null
   const isPdf = file.mimeType === 'application/pdf'
   return (
     <PanelGroup title="Share sheet">
@@ -17,7 +19,7 @@ export function SharedFilePanel({ file, onClose }) {
             onPress={() => (isPdf ? printHtml(file.text) : downloadFile(file))}
           />
         )}
-        <PanelButton label="Dismiss" onPress={onClose} />
+        <PanelButton label="Dismiss" onPress={() => controller.update({ sharedFile: null })} />
       </PanelRow>
     </PanelGroup>
   )

@@ -20,11 +20,12 @@ export function WatchPanel({ watch }) {
           <PanelButton label="Turn up" onPress={() => watch.crown.rotate(DETENTS_PER_TURN)} />
           <PanelButton label="Turn back" onPress={() => watch.crown.rotate(-DETENTS_PER_TURN)} />
         </PanelRow>
-        <PanelRow label="Screen">
+        <PanelRow label="Touch">
           <PanelButton label="Swipe back" onPress={watch.backGesture.goBack} />
         </PanelRow>
         <PanelText>
-          The mouse wheel over the watch also turns the crown. Turning up scrolls a list down.
+          For a goal, turn up and then back within a second. The mouse wheel over the watch also
+          turns the crown: scrolling down turns it up.
         </PanelText>
       </PanelGroup>
       <PanelGroup title="Vibrations">

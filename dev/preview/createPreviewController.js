@@ -16,6 +16,7 @@ function waitForRender() {
 /** Holds the preview's fake devices and the two running apps, outside React. */
 export function createPreviewController() {
   const changes = createEmitter()
+  let storedControls = new Map()
   let state = {
     environment: null,
     phoneServices: null,
@@ -49,6 +50,8 @@ export function createPreviewController() {
   function createEnvironment(getMap, languageCode) {
     const phoneOverrides = createPreviewServices()
     const environment = createFakeEnvironment({ getMap, languageCode, phoneOverrides })
+    storedControls = getMap('controls')
+    environment.connection.setConnected(storedControls.get('isConnected') ?? true)
     environment.phone.layoutDirection.onReload(() => restartPhone())
     environment.phone.share.onShare((sharedFile) => update({ sharedFile }))
     environment.phone.billing.onChange(() => update())
@@ -111,6 +114,13 @@ export function createPreviewController() {
       return restartPhone(() =>
         seedPhone(environment, createSampleSeason(environment.clock.getWallMs())),
       )
+    },
+
+    /** Stores `isConnected`, so that a reload does not deliver the watch's queued matches. */
+    setConnected(isConnected) {
+      storedControls.set('isConnected', isConnected)
+      state.environment.connection.setConnected(isConnected)
+      update()
     },
 
     /** In a browser the font scale is always 1. This changes only the value that layouts read. */
