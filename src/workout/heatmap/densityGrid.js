@@ -1,6 +1,7 @@
 import { FULL_SIZE_PITCH } from '../fitPitch'
 
-const CELL_SIZE_M = 1.25
+// The time to trace the contours is proportional to the cell count, and the blur hides the cells.
+const CELL_SIZE_M = 1.75
 // The grid extends beyond the lines, so that the contours close outside the drawn area.
 const MARGIN_M = 7.5
 const BLUR_SIGMA_M = 2.6
