@@ -1,5 +1,5 @@
 import { simulateWorkout } from '../../dev/simulateWorkout'
-import { decodeWorkout, encodeWorkout } from './workoutCodec'
+import { decodeWorkout, encodeWorkout, isValidEncodedWorkout } from './workoutCodec'
 
 const WORKOUT = {
   matchId: 'match-1',
@@ -58,4 +58,13 @@ test.each([
   ],
 ])('rejects %s', (_, corruptValue, message) => {
   expect(() => decodeWorkout(corruptValue(encodeWorkout(WORKOUT)))).toThrow(message)
+})
+
+test('reports an encoded workout as valid', () => {
+  expect(isValidEncodedWorkout(encodeWorkout(WORKOUT))).toBe(true)
+})
+
+test('reports a workout with a fractional delta as invalid', () => {
+  const value = { ...encodeWorkout(WORKOUT), hrSamples: { t: [0], bpm: [0.5] } }
+  expect(isValidEncodedWorkout(value)).toBe(false)
 })
