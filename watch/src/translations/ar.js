@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} كم', mi: '%{value} ميل', minutes: '%{value} د' },
-  },
+  common: { units: { km: '%{value} كم', mi: '%{value} ميل', minutes: '%{value} د' } },
   actions: {
     back: 'رجوع',
     backFrom: '%{title}، رجوع',
@@ -128,6 +126,7 @@ export default {
     minimum: 'أدنى %{minimum}',
     belowMinimum: 'اللاعبون أقل من %{minimum}',
     subscribe: 'اشترك من هاتفك لتسجيل الأهداف والبطاقات',
+    mayReturn: 'يمكنه العودة: %{players}',
   },
   lock: { locked: 'اللمس مقفل', holdToUnlock: 'اضغط القفل مطولًا لفتحه', unlock: 'انقر لفتح القفل' },
   crown: {
@@ -150,6 +149,7 @@ export default {
     letGoToSave: 'اتركه للحفظ',
     letGoToConfirm: 'اتركه للتأكيد',
     letGoToCancel: 'اتركه للإلغاء',
+    undoLimit: 'آخر دقيقتين فقط',
   },
   controls: {
     title: 'التحكم',
@@ -201,13 +201,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: 'هدف',
-      yellow: 'صفراء',
-      red: 'حمراء',
-      sinBin: 'استبعاد',
-      sub: 'تبديل',
-    },
+    types: { goal: 'هدف', yellow: 'صفراء', red: 'حمراء', sinBin: 'استبعاد', sub: 'تبديل' },
     unknownPlayer: 'لاعب غير معروف',
     ownGoal: 'هدف عكسي',
     ownGoalShort: 'عكسي',

@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' } },
   actions: {
     back: 'Zurück',
     backFrom: '%{title}, zurück',
@@ -123,6 +121,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: 'Weniger als %{minimum} Spieler',
     subscribe: 'Für Tore und Karten am Handy abonnieren',
+    mayReturn: 'Rückkehr: %{players}',
   },
   lock: {
     locked: 'Gesperrt',
@@ -149,6 +148,7 @@ export default {
     letGoToSave: 'Loslassen speichert',
     letGoToConfirm: 'Loslassen bestätigt',
     letGoToCancel: 'Loslassen bricht ab',
+    undoLimit: 'Nur die letzten 2 Min.',
   },
   controls: {
     title: 'Steuerung',
@@ -200,18 +200,12 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: 'Tor',
-      yellow: 'Gelb',
-      red: 'Rot',
-      sinBin: 'Zeitstrafe',
-      sub: 'Wechsel',
-    },
+    types: { goal: 'Tor', yellow: 'Gelb', red: 'Rot', sinBin: 'Zeitstrafe', sub: 'Wechsel' },
     unknownPlayer: 'Spieler unbekannt',
     ownGoal: 'Eigentor',
     ownGoalShort: 'ET',
     bench: 'Bank',
-    substitute: 'Auswechselspieler',
+    substitute: 'Ersatzspieler',
     official: 'Teamoffizieller',
     playerOff: 'Raus',
     playerOn: 'Rein',

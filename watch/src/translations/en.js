@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' } },
   actions: {
     back: 'Back',
     backFrom: '%{title}, back',
@@ -33,18 +31,12 @@ export default {
     finished: 'Match finished',
   },
   storage: {
-    unreadable: {
-      title: 'Could not open your data',
-      message: 'Nothing has been deleted.',
-    },
+    unreadable: { title: 'Could not open your data', message: 'Nothing has been deleted.' },
     damaged: {
       title: 'Some data is damaged',
       message: 'You can go on without it. A copy is kept.',
     },
-    newer: {
-      title: 'Update Refdial',
-      message: 'A newer version saved this data.',
-    },
+    newer: { title: 'Update Refdial', message: 'A newer version saved this data.' },
     continue: 'Go on without it',
     writeFailed: 'Not saved. Keep the app open and free up watch storage.',
   },
@@ -126,6 +118,7 @@ export default {
     minimum: 'Min %{minimum}',
     belowMinimum: 'Fewer than %{minimum} players',
     subscribe: 'Subscribe on your phone to record goals and cards',
+    mayReturn: 'May return: %{players}',
   },
   lock: {
     locked: 'Touch locked',
@@ -147,6 +140,7 @@ export default {
     letGoToSave: 'Let go to save',
     letGoToConfirm: 'Let go to confirm',
     letGoToCancel: 'Let go to cancel',
+    undoLimit: 'The crown undoes only the last 2 min',
   },
   controls: {
     title: 'Controls',

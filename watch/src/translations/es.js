@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' } },
   actions: {
     back: 'Atrás',
     backFrom: '%{title}, atrás',
@@ -120,6 +118,7 @@ export default {
     minimum: 'Mín. %{minimum}',
     belowMinimum: 'Menos de %{minimum} jugadores',
     subscribe: 'Suscríbete en el teléfono para anotar goles y tarjetas',
+    mayReturn: 'Puede volver: %{players}',
   },
   lock: { locked: 'Bloqueado', holdToUnlock: 'Mantén el candado', unlock: 'Toca y desbloquea' },
   crown: {
@@ -142,6 +141,7 @@ export default {
     letGoToSave: 'Suelta y guarda',
     letGoToConfirm: 'Suelta y confirma',
     letGoToCancel: 'Suelta y cancela',
+    undoLimit: 'Solo los últimos 2 min',
   },
   controls: {
     title: 'Controles',
@@ -193,13 +193,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: 'Gol',
-      yellow: 'Amarilla',
-      red: 'Roja',
-      sinBin: 'Temporal',
-      sub: 'Cambio',
-    },
+    types: { goal: 'Gol', yellow: 'Amarilla', red: 'Roja', sinBin: 'Temporal', sub: 'Cambio' },
     unknownPlayer: 'Jugador desconocido',
     ownGoal: 'Autogol',
     ownGoalShort: 'AG',

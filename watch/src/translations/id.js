@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mil', minutes: '%{value} mnt' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mil', minutes: '%{value} mnt' } },
   actions: {
     back: 'Kembali',
     backFrom: '%{title}, kembali',
@@ -117,6 +115,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: 'Kurang dari %{minimum} pemain',
     subscribe: 'Berlangganan di ponsel untuk mencatat gol dan kartu',
+    mayReturn: 'Boleh masuk: %{players}',
   },
   lock: { locked: 'Terkunci', holdToUnlock: 'Tahan ikon gembok', unlock: 'Ketuk untuk buka' },
   crown: {
@@ -134,6 +133,7 @@ export default {
     letGoToSave: 'Lepas: simpan',
     letGoToConfirm: 'Lepas: konfirmasi',
     letGoToCancel: 'Lepas: batal',
+    undoLimit: 'Hanya 2 menit terakhir',
   },
   controls: {
     title: 'Kontrol',
@@ -185,13 +185,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: 'Gol',
-      yellow: 'Kuning',
-      red: 'Merah',
-      sinBin: 'Sin bin',
-      sub: 'Ganti',
-    },
+    types: { goal: 'Gol', yellow: 'Kuning', red: 'Merah', sinBin: 'Sin bin', sub: 'Ganti' },
     unknownPlayer: 'Pemain tak dikenal',
     ownGoal: 'Gol bunuh diri',
     ownGoalShort: 'GBD',

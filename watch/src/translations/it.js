@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' } },
   actions: {
     back: 'Indietro',
     backFrom: '%{title}, indietro',
@@ -118,6 +116,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: 'Meno di %{minimum} calciatori',
     subscribe: 'Abbonati sul telefono per registrare gol e cartellini',
+    mayReturn: 'Rientro: %{players}',
   },
   lock: {
     locked: 'Bloccato',
@@ -144,6 +143,7 @@ export default {
     letGoToSave: 'Rilascia e salva',
     letGoToConfirm: 'Rilascia e conferma',
     letGoToCancel: 'Rilascia e annulla',
+    undoLimit: 'Solo gli ultimi 2 min',
   },
   controls: {
     title: 'Comandi',
@@ -195,13 +195,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: 'Gol',
-      yellow: 'Giallo',
-      red: 'Rosso',
-      sinBin: 'A tempo',
-      sub: 'Cambio',
-    },
+    types: { goal: 'Gol', yellow: 'Giallo', red: 'Rosso', sinBin: 'A tempo', sub: 'Cambio' },
     unknownPlayer: 'Calciatore ignoto',
     ownGoal: 'Autogol',
     ownGoalShort: 'AG',

@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value}分' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value}分' } },
   actions: {
     back: '戻る',
     backFrom: '%{title}、戻る',
@@ -112,6 +110,7 @@ export default {
     minimum: '最少%{minimum}',
     belowMinimum: '%{minimum}人未満',
     subscribe: '得点とカードの記録にはスマホで登録が必要です',
+    mayReturn: '復帰可：%{players}',
   },
   lock: { locked: 'ロック中', holdToUnlock: '鍵を長押しで解除', unlock: 'タップで解除' },
   crown: {
@@ -129,6 +128,7 @@ export default {
     letGoToSave: '離すと保存',
     letGoToConfirm: '離すと確定',
     letGoToCancel: '離すとキャンセル',
+    undoLimit: '直近2分のみ',
   },
   controls: {
     title: '操作',
@@ -180,13 +180,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: '得点',
-      yellow: '警告',
-      red: '退場',
-      sinBin: 'シンビン',
-      sub: '交代',
-    },
+    types: { goal: '得点', yellow: '警告', red: '退場', sinBin: 'シンビン', sub: '交代' },
     unknownPlayer: '競技者不明',
     ownGoal: 'オウンゴール',
     ownGoalShort: 'OG',
@@ -210,8 +204,8 @@ export default {
       sub: '交代',
     },
     phases: { break: '休憩', shootout: 'PK戦', fullTime: '試合終了' },
-    removed: '削除しました：\n%{event}',
-    restored: '復元しました：\n%{event}',
+    removed: '削除：\n%{event}',
+    restored: '復元：\n%{event}',
     refused: '未保存です。競技者を確認してください。',
     substitution: '%{playerOff} OUT、%{playerOn} IN',
     player: '競技者',

@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value}분' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value}분' } },
   actions: {
     back: '뒤로',
     backFrom: '%{title}, 뒤로',
@@ -112,6 +110,7 @@ export default {
     minimum: '최소 %{minimum}',
     belowMinimum: '%{minimum}명 미만',
     subscribe: '득점과 카드를 기록하려면 휴대폰에서 구독하세요',
+    mayReturn: '복귀 가능: %{players}',
   },
   lock: { locked: '터치 잠김', holdToUnlock: '자물쇠를 길게 눌러 해제', unlock: '탭하여 해제' },
   crown: {
@@ -134,6 +133,7 @@ export default {
     letGoToSave: '손을 떼면 저장',
     letGoToConfirm: '손을 떼면 확인',
     letGoToCancel: '손을 떼면 취소',
+    undoLimit: '최근 2분만 가능',
   },
   controls: {
     title: '제어',
@@ -185,13 +185,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: '득점',
-      yellow: '경고',
-      red: '퇴장',
-      sinBin: '임시퇴장',
-      sub: '교체',
-    },
+    types: { goal: '득점', yellow: '경고', red: '퇴장', sinBin: '임시퇴장', sub: '교체' },
     unknownPlayer: '선수 미상',
     ownGoal: '자책골',
     ownGoalShort: '자책',

@@ -118,6 +118,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: 'Minder dan %{minimum} spelers',
     subscribe: 'Abonneer je op je telefoon om goals en kaarten te noteren',
+    mayReturn: 'Mag terug: %{players}',
   },
   lock: {
     locked: 'Scherm op slot',
@@ -144,6 +145,7 @@ export default {
     letGoToSave: 'Laat los: opslaan',
     letGoToConfirm: 'Laat los: bevestigen',
     letGoToCancel: 'Laat los: annuleren',
+    undoLimit: 'Alleen de laatste 2 min',
   },
   controls: {
     title: 'Bediening',

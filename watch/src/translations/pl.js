@@ -122,6 +122,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: 'Zawodników mniej niż %{minimum}',
     subscribe: 'Subskrybuj w telefonie, aby zapisywać gole i kartki',
+    mayReturn: 'Powrót: %{players}',
   },
   lock: { locked: 'Blokada dotyku', holdToUnlock: 'Przytrzymaj kłódkę', unlock: 'Odblokuj' },
   crown: {
@@ -139,6 +140,7 @@ export default {
     letGoToSave: 'Puść, aby zapisać',
     letGoToConfirm: 'Puść, aby potwierdzić',
     letGoToCancel: 'Puść, aby anulować',
+    undoLimit: 'Tylko ostatnie 2 min',
   },
   controls: {
     title: 'Sterowanie',

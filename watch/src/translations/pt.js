@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' },
-  },
+  common: { units: { km: '%{value} km', mi: '%{value} mi', minutes: '%{value} min' } },
   actions: {
     back: 'Voltar',
     backFrom: '%{title}, voltar',
@@ -121,6 +119,7 @@ export default {
     minimum: 'Mín. %{minimum}',
     belowMinimum: 'Menos de %{minimum} jogadores',
     subscribe: 'Assine no celular para registrar gols e cartões',
+    mayReturn: 'Pode voltar: %{players}',
   },
   lock: { locked: 'Bloqueado', holdToUnlock: 'Segure o cadeado', unlock: 'Toque para liberar' },
   crown: {
@@ -143,6 +142,7 @@ export default {
     letGoToSave: 'Solte para salvar',
     letGoToConfirm: 'Solte e confirme',
     letGoToCancel: 'Solte para cancelar',
+    undoLimit: 'Só os últimos 2 min',
   },
   controls: {
     title: 'Controles',
@@ -194,13 +194,7 @@ export default {
     },
   },
   entry: {
-    types: {
-      goal: 'Gol',
-      yellow: 'Amarelo',
-      red: 'Vermelho',
-      sinBin: 'Exclusão',
-      sub: 'Subst.',
-    },
+    types: { goal: 'Gol', yellow: 'Amarelo', red: 'Vermelho', sinBin: 'Exclusão', sub: 'Subst.' },
     unknownPlayer: 'Jogador desconhecido',
     ownGoal: 'Gol contra',
     ownGoalShort: 'GC',

@@ -118,6 +118,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: 'Färre än %{minimum} spelare',
     subscribe: 'Prenumerera i telefonen för att notera mål och kort',
+    mayReturn: 'Får återvända: %{players}',
   },
   lock: { locked: 'Skärmen är låst', holdToUnlock: 'Håll på låset', unlock: 'Lås upp' },
   crown: {
@@ -135,6 +136,7 @@ export default {
     letGoToSave: 'Släpp för att spara',
     letGoToConfirm: 'Släpp för att välja',
     letGoToCancel: 'Släpp för att avbryta',
+    undoLimit: 'Bara de senaste 2 min',
   },
   controls: {
     title: 'Kontroller',

@@ -118,6 +118,7 @@ export default {
     minimum: 'Min. %{minimum}',
     belowMinimum: '%{minimum} oyuncudan az',
     subscribe: 'Gol ve kart kaydı için telefondan abone olun',
+    mayReturn: 'Dönebilir: %{players}',
   },
   lock: { locked: 'Ekran kilitli', holdToUnlock: 'Kilidi basılı tutun', unlock: 'Kilidi aç' },
   crown: {
@@ -140,6 +141,7 @@ export default {
     letGoToSave: 'Kayıt için bırakın',
     letGoToConfirm: 'Onay için bırakın',
     letGoToCancel: 'İptal için bırakın',
+    undoLimit: 'Yalnızca son 2 dk',
   },
   controls: {
     title: 'Kontroller',

@@ -1,7 +1,5 @@
 export default {
-  common: {
-    units: { km: '%{value} 公里', mi: '%{value} 英里', minutes: '%{value} 分钟' },
-  },
+  common: { units: { km: '%{value} 公里', mi: '%{value} 英里', minutes: '%{value} 分钟' } },
   actions: {
     back: '返回',
     backFrom: '%{title}，返回',
@@ -109,6 +107,7 @@ export default {
     minimum: '最少 %{minimum}',
     belowMinimum: '不足 %{minimum} 人',
     subscribe: '在手机上订阅后可记录进球和红黄牌',
+    mayReturn: '可返场：%{players}',
   },
   lock: { locked: '触控已锁定', holdToUnlock: '长按锁图标解锁', unlock: '点按解锁' },
   crown: {
@@ -126,6 +125,7 @@ export default {
     letGoToSave: '松手保存',
     letGoToConfirm: '松手确认',
     letGoToCancel: '松手取消',
+    undoLimit: '仅限最近 2 分钟',
   },
   controls: {
     title: '控制',
@@ -169,13 +169,7 @@ export default {
     draw: { title: '以平局结束', message: '在点球分出胜负前结束比赛。', hold: '长按结束' },
   },
   entry: {
-    types: {
-      goal: '进球',
-      yellow: '黄牌',
-      red: '红牌',
-      sinBin: '暂时罚离',
-      sub: '换人',
-    },
+    types: { goal: '进球', yellow: '黄牌', red: '红牌', sinBin: '暂时罚离', sub: '换人' },
     unknownPlayer: '未知队员',
     ownGoal: '乌龙球',
     ownGoalShort: '乌龙',
