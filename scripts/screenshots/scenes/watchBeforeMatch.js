@@ -4,6 +4,7 @@ import {
   createScene,
   enterAmbient,
   LONGEST_NAMES,
+  NO_NAMES,
   scrollToEnd,
 } from './watchSetup'
 
@@ -22,12 +23,31 @@ function createLoadFailureScene(name, applyFault) {
   })
 }
 
+/** `fraction` is the random number that decides the toss. */
+function createTossScene(name, fraction, ...ids) {
+  return createPreMatchScene(`before-toss-${name}`, { preset: NO_NAMES }, async (watch) => {
+    await watch.evaluateEnvironment(({ watch: { random } }, value) => {
+      random.getFraction = () => value
+    }, fraction)
+    await watch.tap('coin-toss')
+    await watch.get('toss-result').waitFor()
+    await watch.tap(...ids)
+  })
+}
+
 export const scenes = [
   createScene('before-start', { presets: PRESETS }, ({ get }) => get('preset-preset-2').waitFor()),
   createScene('before-start-empty', {}),
   createScene('before-start-long-name', { presets: PRESETS }, async (watch) => {
     await watch.get('preset-preset-3').waitFor()
     await scrollToEnd(watch)
+  }),
+  createScene('before-start-damaged-match', {}, async (watch) => {
+    await watch.evaluateEnvironment(({ watch: { files } }) =>
+      files.writeText('queue/matches/match-1.0.json', ''),
+    )
+    await watch.restartWatch()
+    await watch.get('damaged-match').waitFor()
   }),
   createScene('before-start-update-required', {}, async (watch) => {
     await watch.evaluateEnvironment(({ connection }) =>
@@ -54,6 +74,9 @@ export const scenes = [
     tap('coin-toss', 'choose-home', 'choose-away'),
   ),
   createPreMatchScene('before-format', {}, ({ tap }) => tap('open-format')),
+  createPreMatchScene('before-format-quarters', {}, ({ tap }) =>
+    tap('open-format', 'format-periods'),
+  ),
   createPreMatchScene('before-period-length', {}, ({ tap }) =>
     tap('open-format', 'format-period-length'),
   ),
@@ -63,8 +86,7 @@ export const scenes = [
   createPreMatchScene('before-team-size', {}, ({ tap }) => tap('open-format', 'format-team-size')),
   createPreMatchScene('before-kit', {}, ({ tap }) => tap('kit-home')),
   createPreMatchScene('before-kit-second-color', {}, ({ tap }) => tap('kit-home', 'second-color')),
-  createPreMatchScene('before-toss', {}, async ({ tap, get }) => {
-    await tap('coin-toss')
-    await get('toss-result').waitFor()
-  }),
+  createTossScene('heads', 0),
+  createTossScene('tails', 0.9, 'choose-home'),
+  createTossScene('done', 0, 'choose-home', 'choose-home'),
 ]

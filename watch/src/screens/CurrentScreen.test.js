@@ -43,6 +43,13 @@ describe('storage that cannot be read', () => {
   })
 })
 
+test('the start list reports a queued match whose file is damaged', async () => {
+  await renderApps({
+    prepare: ({ watch }) => watch.files.writeText('queue/matches/match-1.0.json', ''),
+  })
+  expect(getWatchElement('damaged-match')).toHaveTextContent(/cannot be sent/)
+})
+
 test('a message from a newer phone app asks for an update', async () => {
   const { environment } = await renderApps()
   await act(() => environment.connection.phoneChannel.send('{"schemaVersion":999}\n{}'))
@@ -151,6 +158,11 @@ describe('the shoot-out', () => {
     await recordKicks('10 10 10')
     await tapWatch('undo-kick')
     expect(getWatchElement('next-kick')).toHaveTextContent('Home to kick')
+  })
+
+  test('withdraws the notice of an undo at the next kick', async () => {
+    await tapWatch('kick-scored', 'undo-kick', 'kick-missed')
+    expect(queryWatchElement('notice')).toBeNull()
   })
 
   test('keeps a kicker for one kick only', async () => {

@@ -15,6 +15,7 @@ import {
 } from '../components'
 import {
   prepareMatch,
+  selectDamagedMatchIds,
   selectHasWriteFailed,
   selectIsUpdateRequired,
   selectPresets,
@@ -35,6 +36,7 @@ export function StartScreen() {
   const presets = useSelector(selectPresets)
   const queuedCount = useSelector(selectQueuedMatchIds).length
   const isUpdateRequired = useSelector(selectIsUpdateRequired)
+  const hasDamagedMatch = useSelector(selectDamagedMatchIds).length > 0
   const hasWriteFailed = useSelector(selectHasWriteFailed)
 
   const getPresetProps = (preset) => ({
@@ -52,6 +54,14 @@ export function StartScreen() {
         {...getPresetProps(QUICK_MATCH_PRESET)}
       />
       {hasWriteFailed && <WriteFailureNote />}
+      {hasDamagedMatch && (
+        <StatusNote
+          testID="watch-damaged-match"
+          icon="alert-circle-outline"
+          color={COLORS.addedTime}
+          text={t('start.damagedMatch')}
+        />
+      )}
       {isUpdateRequired && (
         <StatusNote
           testID="watch-update-required"

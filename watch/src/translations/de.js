@@ -51,6 +51,8 @@ export default {
       one: '%{count} Spiel wartet auf dein Handy',
       other: '%{count} Spiele warten auf dein Handy',
     },
+    damagedMatch:
+      'Ein beendetes Spiel ist beschädigt und nicht übertragbar. Notiere das Ergebnis von Hand.',
   },
   permissions: {
     title: 'Training erfassen',

@@ -48,6 +48,7 @@ export default {
       one: '%{count} match is waiting for your phone',
       other: '%{count} matches are waiting for your phone',
     },
+    damagedMatch: 'A finished match was damaged and cannot be sent. Note its result by hand.',
   },
   permissions: {
     title: 'Track your workout',

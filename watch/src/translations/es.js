@@ -48,6 +48,7 @@ export default {
       one: '%{count} partido espera al teléfono',
       other: '%{count} partidos esperan al teléfono',
     },
+    damagedMatch: 'Un partido finalizado se dañó y no se puede enviar. Anota el resultado a mano.',
   },
   permissions: {
     title: 'Mide tu actividad',

@@ -51,6 +51,8 @@ export default {
       one: '%{count} match attend le téléphone',
       other: '%{count} matchs attendent le téléphone',
     },
+    damagedMatch:
+      'Un match terminé est endommagé et ne peut pas être envoyé. Notez son résultat à la main.',
   },
   permissions: {
     title: 'Suivi d’activité',

@@ -45,6 +45,8 @@ export default {
     noPresets: 'Tambahkan tim dan skuad sebagai preset di Refdial pada ponsel.',
     updateRequired: 'Perbarui Refdial di jam ini agar sinkron dengan ponsel.',
     waitingMatches: { other: '%{count} laga menunggu ponsel' },
+    damagedMatch:
+      'Satu pertandingan yang selesai rusak dan tidak dapat dikirim. Catat hasilnya secara manual.',
   },
   permissions: {
     title: 'Lacak aktivitas',

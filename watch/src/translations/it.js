@@ -45,6 +45,8 @@ export default {
       one: '%{count} partita attende il telefono',
       other: '%{count} partite attendono il telefono',
     },
+    damagedMatch:
+      'Una partita conclusa è danneggiata e non può essere inviata. Annota il risultato a mano.',
   },
   permissions: {
     title: 'Misura l’attività',

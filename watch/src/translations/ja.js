@@ -45,6 +45,7 @@ export default {
     noPresets: 'スマホのRefdialでチームとメンバーをプリセットに登録できます。',
     updateRequired: 'スマホと同期するにはウォッチのRefdialを更新してください。',
     waitingMatches: { other: '%{count}試合がスマホへの送信待ち' },
+    damagedMatch: '終了した試合のデータが破損し、送信できません。結果を手元に控えてください。',
   },
   permissions: {
     title: '運動を記録',

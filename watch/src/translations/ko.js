@@ -45,6 +45,7 @@ export default {
     noPresets: '휴대폰의 Refdial에서 팀과 명단을 프리셋으로 추가하세요.',
     updateRequired: '휴대폰과 동기화하려면 워치의 Refdial을 업데이트하세요.',
     waitingMatches: { other: '%{count}경기 휴대폰 전송 대기 중' },
+    damagedMatch: '종료된 경기 데이터가 손상되어 보낼 수 없습니다. 결과를 직접 적어 두세요.',
   },
   permissions: {
     title: '운동 기록',

@@ -48,6 +48,8 @@ export default {
       one: '%{count} wedstrijd wacht op je telefoon',
       other: '%{count} wedstrijden wachten op je telefoon',
     },
+    damagedMatch:
+      'Een gespeelde wedstrijd is beschadigd en kan niet worden verstuurd. Noteer de uitslag zelf.',
   },
   permissions: {
     title: 'Meet je work-out',

@@ -47,6 +47,7 @@ export default {
       many: '%{count} meczów czeka na telefon',
       other: '%{count} meczu czeka na telefon',
     },
+    damagedMatch: 'Zakończony mecz jest uszkodzony i nie można go wysłać. Zapisz wynik ręcznie.',
   },
   permissions: {
     title: 'Śledź aktywność',

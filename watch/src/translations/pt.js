@@ -48,6 +48,8 @@ export default {
       one: '%{count} jogo aguarda o celular',
       other: '%{count} jogos aguardam o celular',
     },
+    damagedMatch:
+      'Uma partida encerrada foi danificada e não pode ser enviada. Anote o resultado à mão.',
   },
   permissions: {
     title: 'Meça sua atividade',

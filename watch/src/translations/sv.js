@@ -48,6 +48,7 @@ export default {
       one: '%{count} match väntar på telefonen',
       other: '%{count} matcher väntar på telefonen',
     },
+    damagedMatch: 'En avslutad match är skadad och kan inte skickas. Anteckna resultatet för hand.',
   },
   permissions: {
     title: 'Mät din träning',

@@ -48,6 +48,7 @@ export default {
       one: '%{count} maç telefonunuzu bekliyor',
       other: '%{count} maç telefonunuzu bekliyor',
     },
+    damagedMatch: 'Biten bir maçın kaydı bozuldu ve gönderilemiyor. Sonucu elle not edin.',
   },
   permissions: {
     title: 'Egzersiz takibi',

@@ -42,6 +42,7 @@ export default {
     noPresets: '在手机的 Refdial 中将球队和名单添加为预设。',
     updateRequired: '更新手表上的 Refdial 以与手机同步。',
     waitingMatches: { other: '%{count} 场比赛等待传到手机' },
+    damagedMatch: '一场已结束比赛的数据已损坏，无法发送。请手动记下结果。',
   },
   permissions: {
     title: '记录运动数据',
