@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon, IconButton, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -14,6 +13,7 @@ import {
 } from '../redux'
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, useThemedStyles } from '../theme'
 import { getFixtureName } from './matchText'
+import { useAnnouncement } from './useAnnouncement'
 
 // The banner does not scroll, so larger text must leave room for the screen.
 const MAX_FONT_SCALE = 1.5
@@ -29,11 +29,7 @@ function Banner({ summary, onOpen, onDismiss }) {
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
   const fixture = getFixtureName(summary, t)
-  const announcement = `${t('matches.arrived.title')}: ${fixture}`
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement)
-  }, [announcement])
+  useAnnouncement(`${t('matches.arrived.title')}: ${fixture}`)
 
   return (
     <View style={styles.banner}>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
 import { buildEvent, buildKicks, buildMatch } from '../../../test/matchBuilders'
@@ -96,6 +96,29 @@ test('opens the match when a retry succeeds', async () => {
   await tapLabel('Try again')
 
   expect(screen.getByTestId('match-score')).toHaveTextContent('1–0')
+})
+
+describe('when the export buttons wrap', () => {
+  function reportSecondRow() {
+    fireEvent(screen.getByTestId('open-replay'), 'layout', { nativeEvent: { layout: { y: 68 } } })
+  }
+
+  test('they keep their labels at first', async () => {
+    await openMatch()
+
+    reportSecondRow()
+
+    expect(screen.getByText('Replay')).toBeOnTheScreen()
+  })
+
+  test('two of them become icons if they still do not fit', async () => {
+    await openMatch()
+
+    reportSecondRow()
+    reportSecondRow()
+
+    expect(screen.queryByText('Replay')).toBeNull()
+  })
 })
 
 describe('when the subscription lapses', () => {

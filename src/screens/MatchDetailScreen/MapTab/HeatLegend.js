@@ -40,7 +40,7 @@ export function HeatLegend() {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
     label: { flexShrink: 1, color: colors.onSurfaceVariant },
     bar: { flex: 1, minWidth: 48, borderRadius: BAR_HEIGHT / 2, overflow: 'hidden' },
   })

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { IconButton, Text } from 'react-native-paper'
 
 import { Figure, Heatmap, InlineNotice, Pitch, Section, useLayoutSize } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { useThemedStyles } from '../../../theme'
 import { createHeatmap } from '../../../workout/heatmap'
 import { HeatLegend } from './HeatLegend'
-import { MapControls } from './MapControls'
+import { PeriodChips } from './PeriodChips'
 
 /** `thirds` has the formatted percentages. They stay under their thirds in any layout direction. */
 function ThirdsCard({ thirds }) {
@@ -25,6 +25,24 @@ function ThirdsCard({ thirds }) {
         />
       ))}
     </Section>
+  )
+}
+
+function FlipButton({ isFlipped, onPress }) {
+  const { t } = useI18n()
+  const styles = useThemedStyles(createStyles)
+  return (
+    <IconButton
+      icon="flip-horizontal"
+      mode={isFlipped ? 'contained' : undefined}
+      selected={isFlipped}
+      role="switch"
+      aria-checked={isFlipped}
+      accessibilityLabel={t('map.flip')}
+      style={styles.flipButton}
+      onPress={onPress}
+      testID="flip-pitch"
+    />
   )
 }
 
@@ -47,13 +65,7 @@ export function RouteMap({ match, pitchPoints }) {
 
   return (
     <View style={styles.container} onLayout={onLayout}>
-      <MapControls
-        match={match}
-        periodIndex={periodIndex}
-        isFlipped={isFlipped}
-        onPeriodChange={setPeriodIndex}
-        onFlip={() => setIsFlipped(!isFlipped)}
-      />
+      <PeriodChips match={match} periodIndex={periodIndex} onChange={setPeriodIndex} />
       {heatmap ? (
         <>
           <Heatmap
@@ -62,7 +74,10 @@ export function RouteMap({ match, pitchPoints }) {
             isFlipped={isFlipped}
             accessibilityLabel={t('map.description', thirds)}
           />
-          <HeatLegend />
+          <View style={styles.legendRow}>
+            <HeatLegend />
+            <FlipButton isFlipped={isFlipped} onPress={() => setIsFlipped(!isFlipped)} />
+          </View>
           <ThirdsCard thirds={thirds} />
           <Text variant="bodySmall" style={styles.note}>
             {t('map.estimate')}
@@ -81,6 +96,8 @@ export function RouteMap({ match, pitchPoints }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     container: { gap: 12, marginTop: -4 },
+    legendRow: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -6 },
+    flipButton: { width: 44, height: 44, margin: 0, borderRadius: 22 },
     thirds: { flexDirection: 'row', gap: 4 },
     reversedThirds: { flexDirection: 'row-reverse', gap: 4 },
     third: { flex: 1 },
