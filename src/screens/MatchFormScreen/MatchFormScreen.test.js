@@ -56,13 +56,21 @@ test('removes the last kick', async () => {
   expect(screen.getByText('2–0 on penalties')).toBeOnTheScreen()
 })
 
-test('stays open with an explanation when kicks follow the deciding kick', async () => {
+test('explains that kicks follow the deciding kick', async () => {
+  await openForm({ kicks: buildKicks('10 10 11 1') })
+
+  await tapTestId('kick-5')
+
+  expect(screen.getByText(/The shoot-out is decided at kick 6/)).toBeOnTheScreen()
+})
+
+test('repeats that explanation in a toast when the save is refused', async () => {
   await openForm({ kicks: buildKicks('10 10 11 1') })
 
   await tapTestId('kick-5')
   await tapLabel('Save')
 
-  expect(screen.getByText(/The shoot-out is decided at kick 6/)).toBeOnTheScreen()
+  expect(screen.getAllByText(/The shoot-out is decided at kick 6/)).toHaveLength(2)
 })
 
 test('starts with the shoot-out when it is opened from the kicks', async () => {

@@ -1,8 +1,16 @@
-import { useController, useFieldArray, useWatch } from 'react-hook-form'
+import { useEffect } from 'react'
+import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
-import { Button, ChoiceChips, getTeamName, InlineNotice, Section } from '../../components'
+import {
+  Button,
+  ChoiceChips,
+  getTeamName,
+  InlineNotice,
+  Section,
+  showErrorToast,
+} from '../../components'
 import { useI18n } from '../../i18n'
 import { getShootoutStatus, SIDES } from '../../match'
 import { KickRow } from './KickRow'
@@ -23,6 +31,15 @@ function ShootoutStatus({ values, teams }) {
   return <InlineNotice message={message} />
 }
 
+/** The list's error has no field to focus and may be off screen, so each refused save shows it. */
+function useKicksErrorToast(control) {
+  const { errors, submitCount } = useFormState({ control })
+  const message = errors.kicks?.root?.message ?? errors.kicks?.message
+  useEffect(() => {
+    if (message) showErrorToast(message)
+  }, [message, submitCount])
+}
+
 export function ShootoutSection({ control, preset }) {
   const { t } = useI18n()
   const { fields, append, remove } = useFieldArray({ control, name: 'kicks' })
@@ -31,6 +48,7 @@ export function ShootoutSection({ control, preset }) {
   const teams = { homeName, awayName }
   const firstSide = firstSideField.value
   const hasKicks = fields.length > 0
+  useKicksErrorToast(control)
 
   return (
     <Section title={t('matchForm.shootout.title')} isPadded>
