@@ -46,6 +46,12 @@ export function ControlPanel({ controller }) {
     controller.setWatchScreen(Number(size), shape === 'round')
   }
 
+  /** Restarts the watch app, as Wear OS does when the user revokes a permission. */
+  function setPermissions(changes) {
+    watch.workoutRecorder.setPermissions(changes)
+    controller.restartWatch()
+  }
+
   async function rebootWatch() {
     watch.alerts.stopSession()
     clock.reboot()
@@ -92,15 +98,13 @@ export function ControlPanel({ controller }) {
           label="Heart rate"
           options={PERMISSION_OPTIONS}
           value={permissions.heartRate}
-          onChange={createHandler((heartRate) =>
-            watch.workoutRecorder.setPermissions({ heartRate }),
-          )}
+          onChange={(heartRate) => setPermissions({ heartRate })}
         />
         <PanelChoice
           label="Location"
           options={PERMISSION_OPTIONS}
           value={permissions.location}
-          onChange={createHandler((location) => watch.workoutRecorder.setPermissions({ location }))}
+          onChange={(location) => setPermissions({ location })}
         />
       </PanelGroup>
 

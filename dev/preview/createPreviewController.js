@@ -56,6 +56,10 @@ export function createPreviewController() {
     environment.phone.share.onShare((sharedFile) => update({ sharedFile }))
     environment.phone.billing.onChange(() => update())
     environment.watch.alerts.onVibration(() => update())
+
+    const { workoutRecorder } = environment.watch
+    const { requestPermissions } = workoutRecorder
+    workoutRecorder.requestPermissions = () => requestPermissions().finally(update)
     return environment
   }
 
