@@ -39,6 +39,12 @@ export const scenes = [
   createScene('form', NORMAL_MATCH),
   createScene('form-empty', UNRECORDED_MATCH),
   createScene('form-incomplete', ABANDONED_MATCH),
+  createScene('form-offence', ABANDONED_MATCH, ({ phone }) =>
+    phone
+      .getByTestId(/^incomplete-card/)
+      .first()
+      .click(),
+  ),
   createScene('form-longest', LONGEST_MATCH),
   createScene('form-invalid', NORMAL_MATCH, typeVenue('Mill Lane '.repeat(9)), openPreviewStep),
   createScene('form-discard', NORMAL_MATCH, typeVenue('Park Road'), ({ tapPhone, t }) =>

@@ -9,8 +9,11 @@ import {
   getTeamName,
   InlineNotice,
   joinDetails,
+  OptionDialog,
+  useUpdateEvent,
 } from '../../components'
 import { useI18n } from '../../i18n'
+import { CAUTION_OFFENCES, SENDING_OFF_OFFENCES } from '../../match'
 import { findIncompleteCards } from '../../report'
 import { MIN_TOUCH_SIZE, useThemedStyles } from '../../theme'
 
@@ -24,9 +27,24 @@ function describeCard(event, preset, { t, isRightToLeft }) {
   return { time, title: joinDetails([person, getTeamName(preset, event.side, t)], isRightToLeft) }
 }
 
-function CardRow({ match, event, missingDetail }) {
+function OffenceDialog({ match, event, onDismiss }) {
   const { t, isRightToLeft } = useI18n()
-  const navigation = useNavigation()
+  const updateEvent = useUpdateEvent(match.id)
+  const offences = event.type === 'red' ? SENDING_OFF_OFFENCES : CAUTION_OFFENCES
+  const { time, title } = describeCard(event, match.presetSnapshot, { t, isRightToLeft })
+  return (
+    <OptionDialog
+      visible
+      title={joinDetails([time, title], isRightToLeft)}
+      options={offences.map((value) => ({ value, label: t(`common.offences.${value}`) }))}
+      onChange={(offence) => updateEvent(event.id, { offence })}
+      onDismiss={onDismiss}
+    />
+  )
+}
+
+function CardRow({ match, event, missingDetail, onPress }) {
+  const { t, isRightToLeft } = useI18n()
   const { colors } = useTheme()
   const styles = useThemedStyles(createStyles)
   const { time, title } = describeCard(event, match.presetSnapshot, { t, isRightToLeft })
@@ -38,7 +56,7 @@ function CardRow({ match, event, missingDetail }) {
       aria-label={[t(`common.eventTypes.${event.type}`), time, title, instruction].join(', ')}
       style={styles.touchable}
       testID={`incomplete-card-${event.id}`}
-      onPress={() => navigation.navigate('EventForm', { matchId: match.id, eventId: event.id })}
+      onPress={onPress}
     >
       <View style={styles.row}>
         <View style={styles.marker}>
@@ -63,12 +81,19 @@ function CardRow({ match, event, missingDetail }) {
   )
 }
 
-/** Lists the cards that lack a player or an offence. A row opens the card's form. */
+/** Lists the cards that lack a player or an offence. A row asks for what is missing. */
 export function IncompleteCards({ match }) {
   const { t } = useI18n()
+  const navigation = useNavigation()
   const [isExpanded, setIsExpanded] = useState(false)
+  const [dialogEvent, setDialogEvent] = useState(null)
   const cards = findIncompleteCards(match)
   if (cards.length === 0) return null
+
+  function completeCard({ event, missingDetail }) {
+    if (missingDetail === 'offence') setDialogEvent(event)
+    else navigation.navigate('EventForm', { matchId: match.id, eventId: event.id })
+  }
 
   const visibleCards = isExpanded ? cards : cards.slice(0, COLLAPSED_ROW_COUNT)
   const expandAction = { label: t('report.incomplete.showAll'), onPress: () => setIsExpanded(true) }
@@ -79,8 +104,11 @@ export function IncompleteCards({ match }) {
       action={visibleCards.length < cards.length && expandAction}
     >
       {visibleCards.map((card) => (
-        <CardRow key={card.event.id} match={match} {...card} />
+        <CardRow key={card.event.id} match={match} {...card} onPress={() => completeCard(card)} />
       ))}
+      {dialogEvent && (
+        <OffenceDialog match={match} event={dialogEvent} onDismiss={() => setDialogEvent(null)} />
+      )}
     </InlineNotice>
   )
 }

@@ -115,9 +115,7 @@ describe('the form', () => {
 describe('a card without an offence', () => {
   async function addOffence() {
     await tapTestId('incomplete-card-card-1')
-    await tapLabel(/^Offence/)
     await tapLabel('Dissent')
-    await tapLabel('Save')
   }
 
   test('is pointed out on the form', async () => {
@@ -159,6 +157,22 @@ test('Show all lists the incomplete cards after the third', async () => {
   await tapLabel('Show all')
 
   expect(screen.getAllByTestId(/^incomplete-card-/)).toHaveLength(5)
+})
+
+test('offers the sending-off offences for a red card', async () => {
+  await openReport({ events: [{ ...CARD_WITHOUT_OFFENCE, type: 'red' }] })
+
+  await tapTestId('incomplete-card-card-1')
+
+  expect(screen.getByLabelText('Violent conduct')).toBeOnTheScreen()
+})
+
+test('opens the form of a card without a player', async () => {
+  await openReport({ events: [{ ...CARD_WITHOUT_OFFENCE, playerNumber: null }] })
+
+  await tapTestId('incomplete-card-card-1')
+
+  expect(screen.getByLabelText('Shown to, Number')).toBeOnTheScreen()
 })
 
 describe('the preview', () => {
