@@ -65,7 +65,11 @@ function TeamRow({ summary, side }) {
         </Text>
       </View>
       {summary.isScoreRecorded && (
-        <Text variant="headlineLarge" style={hasLost(summary, side) && styles.secondaryText}>
+        <Text
+          variant="headlineLarge"
+          maxFontSizeMultiplier={1.4}
+          style={hasLost(summary, side) && styles.secondaryText}
+        >
           {formatTeamScore(summary, side)}
         </Text>
       )}

@@ -31,7 +31,12 @@ export function WatchStatus({ watchState }) {
       >
         <View style={styles.row}>
           <Icon source="watch" size={18} color={color} />
-          <Text variant="bodyMedium" aria-live="polite" style={[styles.label, { color }]}>
+          <Text
+            variant="bodyMedium"
+            maxFontSizeMultiplier={1.5}
+            aria-live="polite"
+            style={[styles.label, { color }]}
+          >
             {label}
           </Text>
           {!isConnected && <Icon source="information-outline" size={16} color={color} />}

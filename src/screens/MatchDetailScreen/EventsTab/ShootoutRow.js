@@ -59,7 +59,7 @@ export function ShootoutRow({ match, onPress }) {
 const styles = StyleSheet.create({
   teams: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
   team: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  teamName: { flex: 5, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  teamName: { flex: 2, flexDirection: 'row', alignItems: 'center', gap: 8 },
   label: { flexShrink: 1 },
-  kicks: { flex: 6, flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  kicks: { flex: 3, flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
 })
