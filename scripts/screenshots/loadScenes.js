@@ -10,6 +10,7 @@ const SCENES_DIRECTORY = path.join(__dirname, 'scenes')
  * - `device`: 'phone' or 'watch'.
  * - `setup`: the argument of the preview's reset, or a function from the language to it.
  * - `run(preview)`: reaches the state, in any language. See test/e2e/preview.js.
+ * - `showNotice(preview)`, optional: shows the scene's notice again, in the current language.
  */
 export function loadScenes() {
   return fs

@@ -1,12 +1,14 @@
 /**
  * Returns functions that operate the watch in the preview, in any language. They take a testID
- * without its `watch-` prefix. `preview` is the result of openPreview.
+ * without its `watch-` prefix. `preview` is the result of openPreview, to which a test may add its
+ * own `tapElement(locator)`.
  */
 export function createWatchDriver(preview) {
+  const { tapElement = (locator) => locator.click() } = preview
   const get = (id) => preview.watch.getByTestId(`watch-${id}`)
 
   async function tap(...ids) {
-    for (const id of ids) await get(id).click()
+    for (const id of ids) await tapElement(get(id))
   }
 
   const hold = (id) => preview.longPress(get(id))

@@ -4,6 +4,7 @@ import {
   createScene,
   enterAmbient,
   LONGEST_NAMES,
+  NO_NAMES,
 } from './watchSetup'
 
 const FREE = { subscription: 'free' }
@@ -18,6 +19,13 @@ async function playBothHalves(watch) {
   await playFirstHalf(watch)
   await watch.hold('start-period')
   await playFirstHalf(watch)
+}
+
+async function reachChangeOfEnds(watch) {
+  await playBothHalves(watch)
+  await watch.hold('start-period')
+  await watch.skipSeconds(900)
+  await watch.hold('open-controls')
 }
 
 function createShootoutScene(name, kickPattern, { preset, run } = {}) {
@@ -45,6 +53,11 @@ export const scenes = [
     await playFirstHalf(watch)
     await watch.skipSeconds(276)
   }),
+  createPreMatchScene('after-half-time-long-names', { preset: LONGEST_NAMES }, async (watch) => {
+    await watch.tap('coin-toss', 'choose-home', 'choose-home')
+    await watch.hold('kickoff')
+    await playFirstHalf(watch)
+  }),
   createMatchScene(
     'after-break-overrun-free',
     { ...FREE, preset: { periods: 4 } },
@@ -61,7 +74,11 @@ export const scenes = [
     await playFirstHalf(watch)
     await watch.tap('open-controls')
   }),
-  createMatchScene('after-break-card', {}, async (watch) => {
+  createMatchScene('after-break-card-team', { preset: NO_NAMES }, async (watch) => {
+    await playFirstHalf(watch)
+    await watch.tap('open-controls', 'open-card')
+  }),
+  createMatchScene('after-break-card', { preset: NO_NAMES }, async (watch) => {
     await playFirstHalf(watch)
     await watch.tap('open-controls', 'open-card', 'choose-away')
   }),
@@ -75,10 +92,26 @@ export const scenes = [
     await watch.recordEvent('away', 'goal', 1)
     await playBothHalves(watch)
   }),
+  createMatchScene('after-change-of-ends', {}, reachChangeOfEnds),
+  createMatchScene('after-extra-time-paused', {}, async (watch) => {
+    await reachChangeOfEnds(watch)
+    await watch.hold('start-period')
+    await watch.skipSeconds(200)
+    await watch.hold('pause')
+  }),
+  createMatchScene('after-extra-time-level', {}, async (watch) => {
+    await reachChangeOfEnds(watch)
+    await watch.hold('start-period')
+    await watch.endPeriod()
+  }),
   createShootoutScene('shootout-first-kick', null, { preset: LONGEST_NAMES }),
   createShootoutScene('shootout', '11 0'),
   createShootoutScene('shootout-sudden-death', '11 01 10 11 11 1', { preset: LONGEST_NAMES }),
-  createShootoutScene('shootout-decided', '10 10 10'),
+  createShootoutScene('shootout-decided', '10 10 10', { preset: LONGEST_NAMES }),
+  createShootoutScene('shootout-controls', '', { run: ({ tap }) => tap('open-controls') }),
+  createShootoutScene('shootout-draw', '1', {
+    run: ({ tap }) => tap('open-controls', 'open-draw'),
+  }),
   createShootoutScene('summary-shootout', '10 10 10', { run: ({ hold }) => hold('finish') }),
   createMatchScene('after-summary', {}, async (watch) => {
     await watch.recordEvent('home', 'goal', 1)
@@ -89,6 +122,16 @@ export const scenes = [
   createMatchScene('after-summary-free-offline', FREE, async (watch) => {
     await watch.evaluateEnvironment(({ connection }) => connection.setConnected(false))
     await abandonMatch(watch)
+  }),
+  createMatchScene('after-summary-sending', {}, async (watch) => {
+    await watch.evaluateEnvironment(({ connection }) => connection.toPhone.dropNext())
+    await abandonMatch(watch)
+  }),
+  createMatchScene('after-start-waiting', {}, async (watch) => {
+    await watch.evaluateEnvironment(({ connection }) => connection.setConnected(false))
+    await abandonMatch(watch)
+    await watch.tap('summary-done')
+    await watch.get('waiting-matches').hover()
   }),
   createMatchScene('after-summary-save-failed', {}, async (watch) => {
     await watch.evaluateEnvironment(({ watch: { files } }) => {

@@ -1,19 +1,31 @@
 import {
+  addNotice,
   createMatchScene,
   enterAmbient,
   LONGEST_NAMES,
+  NO_NAMES,
   scrollToEnd,
   SQUAD,
   waitForNotice,
 } from './watchSetup'
 
 const FREE = { subscription: 'free' }
+const UNNAMED = { preset: NO_NAMES }
 const CROWN_KEEP_ALIVE_MS = 800
 
 async function scoreGoals({ recordEvent }) {
   await recordEvent('home', 'goal', 1)
   await recordEvent('home', 'goal', 2)
   await recordEvent('away', 'goal', 1)
+}
+
+/** Records 60 events, with a score of two digits on each side. */
+async function recordManyEvents({ recordEvent, skipSeconds }) {
+  await skipSeconds(2400)
+  for (let index = 0; index < 60; index += 1) {
+    const side = index % 2 === 0 ? 'home' : 'away'
+    await recordEvent(side, index % 3 === 0 ? 'yellow' : 'goal', 'unknown')
+  }
 }
 
 async function pauseFor({ hold, skipSeconds }, pauseSec) {
@@ -83,14 +95,30 @@ export const scenes = [
     },
   ),
   createTapScene('play-free', FREE),
-  createTapScene('play-free-notice', FREE, 'team-home'),
-  createTapScene('play-hold-hint', {}, 'pause'),
+  addNotice(createTapScene('play-free-notice', { ...FREE, ...UNNAMED }), ({ tap }) =>
+    tap('team-home'),
+  ),
+  addNotice(createTapScene('play-hold-hint', {}), ({ tap }) => tap('pause')),
+  addNotice(createTapScene('play-locked-hint', {}, 'open-controls', 'lock'), ({ tap }) =>
+    tap('touch-lock'),
+  ),
+  createMatchScene('play-sixty-events', UNNAMED, async (watch) => {
+    await recordManyEvents(watch)
+    await watch.recordEvent('home', 'sinBin', 'unknown')
+    await waitForNotice(watch)
+  }),
+  createMatchScene('play-sin-bin-ended', UNNAMED, async (watch) => {
+    await watch.recordEvent('away', 'sinBin', 7)
+    await waitForNotice(watch)
+    await watch.skipSeconds(600)
+  }),
+  createMatchScene('play-no-added-time', {}, ({ skipSeconds }) => skipSeconds(2700)),
   createMatchScene('play-locked', {}, async ({ tap, hold }) => {
     await tap('open-controls', 'lock')
     await hold('touch-lock')
   }),
-  createMatchScene('play-undo', {}, async ({ recordEvent, tap }) => {
-    await recordEvent('home', 'yellow', 4)
+  addNotice(createTapScene('play-undo', UNNAMED), async ({ recordEvent, tap }) => {
+    await recordEvent('home', 'sub', 4, 12)
     await tap('open-controls', 'undo')
   }),
   createMatchScene('play-write-failed', {}, async (watch) => {
@@ -99,7 +127,7 @@ export const scenes = [
     })
     await watch.hold('pause')
   }),
-  createMatchScene('play-ambient', {}, async (watch) => {
+  createMatchScene('play-ambient', UNNAMED, async (watch) => {
     await watch.skipSeconds(1800)
     await watch.recordEvent('away', 'sinBin', 7)
     await watch.hold('pause')
@@ -111,12 +139,17 @@ export const scenes = [
   }),
 
   createCrownScene('pause', [3]),
+  createCrownScene('resume', [3], ({ hold }) => hold('pause')),
   createCrownScene('goal', [3, -3]),
   createCrownScene('goal-cancel', [3, -3, 3, -3]),
   createCrownScene('undo', [-3], ({ recordEvent }) => recordEvent('home', 'yellow', 4)),
   createCrownScene('undo-refused', [-3]),
 
   createTapScene('entry-type', {}, 'team-home'),
+  createMatchScene('entry-type-added-time', UNNAMED, async ({ skipSeconds, tap }) => {
+    await skipSeconds(2790)
+    await tap('team-home')
+  }),
   createMatchScene('entry-number', {}, async ({ recordEvent }) => {
     await recordEvent('home', 'yellow', 3)
     await recordEvent('home', 'red', 2)
@@ -140,14 +173,28 @@ export const scenes = [
     'key-4',
     'key-2',
   ),
-  createTapScene('entry-substitution', {}, 'team-away', 'event-type-sub', 'player-2'),
-  createTapScene('entry-bench', {}, 'team-away', 'event-type-red', 'bench'),
+  createTapScene('entry-own-goal', UNNAMED, 'team-home', 'event-type-goal', 'own-goal'),
+  createTapScene('entry-player-off', UNNAMED, 'team-home', 'event-type-sub'),
+  createTapScene('entry-player-on', UNNAMED, 'team-away', 'event-type-sub', 'player-2'),
+  createTapScene(
+    'entry-keypad-refused',
+    {},
+    'team-away',
+    'event-type-sub',
+    'player-2',
+    'open-keypad',
+    'key-2',
+  ),
+  createTapScene('entry-bench', UNNAMED, 'team-away', 'event-type-red', 'bench'),
   createMatchScene('entry-sending-off', { preset: { squad: SQUAD } }, async ({ recordEvent }) => {
     await recordEvent('home', 'yellow', 7)
     await recordEvent('home', 'yellow', 7)
   }),
 
   createTapScene('controls', {}, 'open-controls'),
+  addNotice(createTapScene('controls-hold-hint', {}, 'open-controls'), ({ tap }) =>
+    tap('end-period'),
+  ),
   createTapScene('controls-free', FREE, 'open-controls'),
   createMatchScene('controls-corrections', {}, async (watch) => {
     await watch.hold('pause')
@@ -176,12 +223,26 @@ export const scenes = [
     await watch.recordEvent('home', 'sub', 1, 23)
     await watch.tap('open-controls', 'open-events')
   }),
+  createMatchScene('controls-event-types', UNNAMED, async ({ recordEvent, tap }) => {
+    await recordEvent('home', 'red', 1)
+    await tap('team-home', 'event-type-goal', 'own-goal', 'player-2')
+    await tap('team-away', 'event-type-yellow', 'bench', 'recipient-official')
+    await recordEvent('away', 'yellow', 3)
+    await recordEvent('away', 'yellow', 3)
+    await tap('sending-off-confirm', 'open-controls', 'open-events')
+  }),
   createMatchScene('controls-event-detail', {}, async (watch) => {
     await watch.recordEvent('home', 'yellow', 4)
     await watch.tap('open-controls', 'open-events', 'event-0')
   }),
-  createMatchScene('controls-offence', {}, async (watch) => {
-    await watch.recordEvent('home', 'red', 4)
-    await watch.tap('open-controls', 'open-events', 'event-0', 'edit-offence')
+  createMatchScene('controls-substitution-detail', {}, async (watch) => {
+    await watch.recordEvent('home', 'sub', 4, 'unknown')
+    await watch.tap('open-controls', 'open-events', 'event-0')
   }),
+  ...['yellow', 'red'].map((type) =>
+    createMatchScene(`controls-offence-${type}`, {}, async (watch) => {
+      await watch.recordEvent('home', type, 4)
+      await watch.tap('open-controls', 'open-events', 'event-0', 'edit-offence')
+    }),
+  ),
 ]

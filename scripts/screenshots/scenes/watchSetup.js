@@ -1,9 +1,13 @@
 import { createWatchDriver } from '../../../test/e2e/watchDriver'
 import { buildPreset } from '../../../test/matchBuilders'
 
-/** Nearly stops the match clock, so that each size of a scene shows the same second. */
-const CLOCK_SPEED = 0.001
-const SQUAD_NAMES = ['Ana Costa', 'Sam Reid', 'Maximilian Oberhauser-Lindqvist', 'Kim Berg']
+/**
+ * Slows the match clock, so that a scene holds still. At a lower speed, the phone's 24-hour
+ * entitlement timeout would overflow setTimeout and fire continuously.
+ */
+const CLOCK_SPEED = 0.05
+const LONG_PLAYER_NAME = 'Maximilian Oberhauser-Lindqvist'
+const SQUAD_NAMES = ['Ana Costa', 'Sam Reid', LONG_PLAYER_NAME, 'Kim Berg']
 
 export const SQUAD = SQUAD_NAMES.map((name, order) => ({
   id: `player-${order}`,
@@ -21,6 +25,17 @@ export const LONGEST_NAMES = {
   homeColors: ['#111111'],
   awayColors: ['#FFFFFF', '#111111'],
 }
+
+/** The names that the watch may shorten. */
+export const LONG_USER_NAMES = [
+  LONG_PLAYER_NAME,
+  LONGEST_NAMES.name,
+  LONGEST_NAMES.homeName,
+  LONGEST_NAMES.awayName,
+]
+
+/** Teams without names, as in a Quick match, show the translated words for home and away. */
+export const NO_NAMES = { homeName: '', awayName: '' }
 
 /** `run` receives the preview together with the functions of createWatchDriver. */
 export function createScene(name, setup, run) {
@@ -52,6 +67,22 @@ export function createMatchScene(name, options, run) {
     await watch.hold('kickoff')
     await run(watch)
   })
+}
+
+/**
+ * Ends `scene` with `action`, which shows a notice. A notice keeps its language, so the text check
+ * repeats the action through `showNotice`.
+ */
+export function addNotice(scene, action) {
+  const showNotice = (preview) => action(createWatchDriver(preview))
+  return {
+    ...scene,
+    showNotice,
+    async run(preview) {
+      await scene.run(preview)
+      await showNotice(preview)
+    },
+  }
 }
 
 /** Lets the notice of the last action expire. */

@@ -8,6 +8,26 @@ import { COLORS } from './theme'
 /** The largest font size setting of Wear OS. */
 const MAX_FONT_SCALE = 1.3
 const LINE_HEIGHT_RATIO = 1.2
+const ARABIC_OVERHANG_RATIO = 0.25
+
+/**
+ * Arabic letters and marks reach beyond a line of LINE_HEIGHT_RATIO, and Text clips at its edge.
+ * Padding makes room for them, and the margins cancel its effect on the layout.
+ */
+function getArabicOverhangStyle(size, lineHeight, style) {
+  const overhang = Math.ceil(size * ARABIC_OVERHANG_RATIO)
+  const {
+    marginVertical = 0,
+    marginTop = marginVertical,
+    marginBottom = marginVertical,
+  } = StyleSheet.flatten(style) ?? {}
+  return {
+    minHeight: lineHeight + 2 * overhang,
+    paddingVertical: overhang,
+    marginTop: marginTop - overhang,
+    marginBottom: marginBottom - overhang,
+  }
+}
 
 /**
  * Watch text. `isFigure` selects the condensed face. Only text that `isScalable` follows the
@@ -36,6 +56,7 @@ export function Label({
         // Digits fit into a row that is lower than their line; `minHeight` keeps them uncropped.
         { color, fontSize: size, lineHeight, minHeight: lineHeight },
         style,
+        isRightToLeft && getArabicOverhangStyle(size, lineHeight, style),
       ]}
       {...textProps}
     >

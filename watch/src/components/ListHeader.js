@@ -36,6 +36,6 @@ export function ListHeader({ title, leading, onBack }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 40, alignItems: 'center', justifyContent: 'center', paddingTop: 14 },
-  title: { maxWidth: 124, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  title: { maxWidth: 128, flexDirection: 'row', alignItems: 'center', gap: 3 },
   text: { flexShrink: 1 },
 })

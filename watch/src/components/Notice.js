@@ -18,7 +18,7 @@ export function Notice({ text, tone = 'bright', action }) {
             aria-live="polite"
             color={foreground}
             size={action ? 12 : 13}
-            lineCount={3}
+            lineCount={4}
           >
             {text}
           </Label>

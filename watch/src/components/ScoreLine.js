@@ -15,8 +15,8 @@ function TeamMark({ team, kitSize, hasName, onPress }) {
     <>
       <Kit colors={team.colors} size={kitSize} />
       {hasName && (
-        <Label isFigure size={12} aria-label={team.name}>
-          {team.shortName}
+        <Label isFigure size={12}>
+          {team.name}
         </Label>
       )}
     </>
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  namedTeam: { width: 68 },
+  namedTeam: { width: 68, paddingHorizontal: 2 },
   score: { marginHorizontal: -3, pointerEvents: 'none' },
 })

@@ -38,7 +38,7 @@ export function SideChoice({ question, onChoose, onCancel, testID, children }) {
           >
             <Kit colors={teams[side].colors} size={34} />
             <Label isFigure size={14}>
-              {teams[side].shortName}
+              {teams[side].name}
             </Label>
           </Touchable>
         ))}

@@ -29,7 +29,14 @@ export function TileRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 56, height: 54, alignItems: 'center', justifyContent: 'center', borderRadius: 20 },
+  tile: {
+    width: 56,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: 2,
+    borderRadius: 20,
+  },
   symbol: { height: 26, flexDirection: 'row', alignItems: 'center' },
   row: { flexDirection: 'row', justifyContent: 'center', gap: 3 },
 })

@@ -1,4 +1,4 @@
-import { formatEventMinute, getScoringSide } from '../../../src/match'
+import { formatEventMinute } from '../../../src/match'
 
 const SEPARATOR = ' · '
 
@@ -25,17 +25,12 @@ export function formatEventType(event, t) {
   return event.isOwnGoal ? t('entry.ownGoal') : t(`events.types.${event.type}`)
 }
 
-/** Returns the side that an event is listed under: a goal goes under the team that it counts for. */
-export function getListedSide(event) {
-  return event.type === 'goal' ? getScoringSide(event) : event.side
-}
-
-/** Returns a description that fits into a notice: "Caution · RIV · #7". */
+/** Returns a description that fits into a notice: "Caution · RIV · #7". The team is the player's. */
 export function formatEventSummary(event, teams, t) {
   return joinFacts(
     formatEventType(event, t),
-    teams[getListedSide(event)].code,
-    formatPlayer(event.playerNumber),
+    teams[event.side].code,
+    formatEventPlayers({ ...event, playerName: null, playerInName: null }, t),
   )
 }
 

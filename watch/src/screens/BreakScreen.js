@@ -126,7 +126,9 @@ function FullTime({ match, otherSteps }) {
       ) : (
         <Countdown isCompact title={title} />
       )}
-      <ScoreLine testID="watch-break-score" size={40} kitSize={27} onTeamPress={openEventEntry} />
+      <View style={styles.finalScore}>
+        <ScoreLine testID="watch-break-score" size={40} kitSize={27} onTeamPress={openEventEntry} />
+      </View>
       <TileRow>
         {otherSteps.length === 0 && <ReopenTile />}
         {otherSteps.map((step) => (
@@ -180,8 +182,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
   title: { maxWidth: 116, marginTop: 20 },
   clock: { height: 50, justifyContent: 'center', paddingBottom: 3 },
-  controls: { position: 'absolute', top: 72, alignSelf: 'flex-end', marginHorizontal: 3 },
+  controls: { position: 'absolute', top: 80, alignSelf: 'flex-end' },
   score: { marginTop: 2 },
+  finalScore: { marginTop: -2 },
   raisedScore: { marginTop: -6 },
   kickoff: { position: 'absolute', top: 122, maxWidth: 156 },
 })

@@ -279,7 +279,7 @@ export default {
       shootout: 'اضغط مطولًا للترجيح',
       finish: 'اضغط مطولًا للإنهاء',
     },
-    steps: { extraTime: 'وقت إضافي', shootout: 'الترجيح', finish: 'إنهاء' },
+    steps: { extraTime: 'إضافي', shootout: 'الترجيح', finish: 'إنهاء' },
   },
   shootout: {
     title: 'ركلات الترجيح',

@@ -10,7 +10,6 @@ import {
   formatEventTime,
   formatEventType,
   formatPlayer,
-  getListedSide,
   Icon,
   joinFacts,
   Label,
@@ -64,10 +63,7 @@ export function EventListScreen() {
               <EventSymbol type={event.type} size={18} />
             </View>
           }
-          label={joinFacts(
-            teams[getListedSide(event)].code,
-            formatEventTime(event, presetSnapshot, t),
-          )}
+          label={joinFacts(teams[event.side].code, formatEventTime(event, presetSnapshot, t))}
           detail={joinFacts(formatEventType(event, t), formatEventPlayers(event, t))}
           onPress={() => router.open('eventDetail', { eventId: event.id })}
         />

@@ -3,11 +3,9 @@ import { useSelector } from 'react-redux'
 
 import { useI18n } from '../../../../src/i18n'
 import { formatClock, getCurrentPeriod, getPeriodKey } from '../../../../src/match'
-import { COLORS, EdgeRing, joinFacts, Label, LeftToRightView, Notice } from '../../components'
+import { COLORS, EdgeRing, joinFacts, Label, LeftToRightView } from '../../components'
 import { selectMatch, selectWatchSettings } from '../../redux'
 import { useLiveReadings } from './LiveReadings'
-
-const REGULATION_END_NOTICE_SEC = 4
 
 /** Returns 'paused', 'addedTime' or 'running'. Each is also the name of its colour. */
 function getMode(match, clocks) {
@@ -95,16 +93,6 @@ export function PeriodRing() {
       color={COLORS[getMode(match, clocks)]}
     />
   )
-}
-
-export function RegulationEndNotice() {
-  const { t } = useI18n()
-  const { isAddedTime, addedClockSec, addedMin, regulationEndSec } = useLiveReadings().clocks
-  if (!isAddedTime || addedClockSec >= REGULATION_END_NOTICE_SEC) return null
-
-  const values = { clock: formatClock(regulationEndSec), minutes: addedMin }
-  const text = addedMin > 0 ? t('running.addMinutes', values) : t('running.addNothing', values)
-  return <Notice tone="warning" text={text} />
 }
 
 const styles = StyleSheet.create({

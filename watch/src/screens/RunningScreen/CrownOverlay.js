@@ -58,7 +58,7 @@ function PendingAction({ type, event }) {
         {t(`crown.actions.${type}`)}
       </Label>
       {event && <Label lineCount={2}>{formatEventSummary(event, teams, t)}</Label>}
-      {type !== 'undoRefused' && <Caption>{t('crown.letGoToConfirm')}</Caption>}
+      <Caption>{type === 'undoRefused' ? t('crown.undoLimit') : t('crown.letGoToConfirm')}</Caption>
     </>
   )
 }

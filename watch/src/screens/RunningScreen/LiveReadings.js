@@ -11,11 +11,15 @@ const LiveReadingsContext = createContext(null)
 export function LiveReadingsProvider({ children }) {
   const match = useSelector(selectMatch)
   const nowMs = useNowMs()
-  const readings = { clocks: getClocks(match, nowMs), teamStatuses: getTeamStatuses(match, nowMs) }
+  const readings = {
+    nowMs,
+    clocks: getClocks(match, nowMs),
+    teamStatuses: getTeamStatuses(match, nowMs),
+  }
   return <LiveReadingsContext value={readings}>{children}</LiveReadingsContext>
 }
 
-/** Returns `{ clocks, teamStatuses }`: the current getClocks and getTeamStatuses. */
+/** Returns `{ nowMs, clocks, teamStatuses }`: the match time, getClocks and getTeamStatuses. */
 export function useLiveReadings() {
   return useContext(LiveReadingsContext)
 }

@@ -4,7 +4,8 @@ import { useSelector } from 'react-redux'
 import { useBackGuard } from '../../components'
 import { selectIsTouchLocked } from '../../redux'
 import { ControlsButton, PauseControl } from './ClockControls'
-import { ClockFace, PeriodRing, RegulationEndNotice } from './ClockFace'
+import { ClockFace, PeriodRing } from './ClockFace'
+import { ClockNotice } from './ClockNotice'
 import { CrownOverlay } from './CrownOverlay'
 import { LiveReadingsProvider } from './LiveReadings'
 import { TeamPanes } from './TeamPanes'
@@ -23,7 +24,7 @@ export function RunningScreen({ crownOverlay }) {
         </PauseControl>
         <TeamPanes isLocked={isTouchLocked} />
         {isTouchLocked ? <TouchLock /> : <ControlsButton />}
-        <RegulationEndNotice />
+        <ClockNotice />
       </LiveReadingsProvider>
       {crownOverlay && <CrownOverlay overlay={crownOverlay} />}
     </View>

@@ -64,9 +64,12 @@ function SinBinLines({ sinBins: [firstSinBin, ...otherSinBins], isTimeOnly, colo
         {isTimeOnly ? clock : joinFacts(firstSinBin.playerNumber, clock)}
       </Label>
       {!isTimeOnly && otherSinBins.length > 0 && (
-        <Label isFigure size={13} color={color} style={styles.line}>
-          {`+${otherSinBins.length}`}
-        </Label>
+        <View style={styles.otherSinBins}>
+          <Icon name="timer-sand" size={10} color={color} />
+          <Label isFigure size={13} color={color} style={styles.line}>
+            {`+${otherSinBins.length}`}
+          </Label>
+        </View>
       )}
     </>
   )
@@ -88,6 +91,7 @@ export function StatusLines({ side, color, style }) {
 
 const styles = StyleSheet.create({
   count: { flexDirection: 'row', alignItems: 'center', marginTop: -3 },
+  otherSinBins: { flexDirection: 'row', alignItems: 'center' },
   warning: {
     flexDirection: 'row',
     alignItems: 'center',

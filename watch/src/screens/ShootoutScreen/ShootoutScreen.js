@@ -34,8 +34,8 @@ import {
 } from '../../redux'
 import { KickMarks } from './KickMarks'
 
-function Winner({ team, status }) {
-  const { t, format } = useI18n()
+function Winner({ team }) {
+  const { t } = useI18n()
   const dispatch = useDispatch()
   return (
     <>
@@ -45,13 +45,11 @@ function Winner({ team, status }) {
           testID="watch-shootout-winner"
           aria-live="polite"
           isFigure
-          size={17}
+          size={18}
+          lineCount={2}
           color={COLORS.running}
         >
           {t('shootout.winner', { team: team.shortName })}
-        </Label>
-        <Label size={12} color={COLORS.secondaryText}>
-          {t('shootout.result', { score: format.score(status.homeScore, status.awayScore) })}
         </Label>
       </View>
       <BottomHoldButton
@@ -68,7 +66,7 @@ function KickBoard({ kicker }) {
   const dispatch = useDispatch()
   const router = useRouter()
   const teams = useTeams()
-  const { showNotice } = useFeedback()
+  const { showNotice, hideNotice } = useFeedback()
   const match = useSelector(selectMatch)
   const [isPickingKicker, setIsPickingKicker] = useState(false)
   const status = getShootoutStatus(match.kicks)
@@ -80,7 +78,10 @@ function KickBoard({ kicker }) {
     setIsPickingKicker(false)
   }
 
-  const saveKick = (scored) => dispatch(recordKick({ scored, playerNumber: kicker.number }))
+  function saveKick(scored) {
+    hideNotice()
+    dispatch(recordKick({ scored, playerNumber: kicker.number }))
+  }
 
   function undoLastKick() {
     dispatch(undoKick())
@@ -127,7 +128,7 @@ function KickBoard({ kicker }) {
         onPress={() => router.open('controls')}
       />
       {status.winner ? (
-        <Winner team={teams[status.winner]} status={status} />
+        <Winner team={teams[status.winner]} />
       ) : (
         <>
           <Label testID="watch-next-kick" aria-live="polite" style={styles.nextKick}>
