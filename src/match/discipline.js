@@ -13,7 +13,7 @@ export function getRecipientKey({ id, side, playerNumber, recipientType }) {
   return `${side}:${recipientType === 'official' ? 'official' : 'player'}:${playerNumber}`
 }
 
-function isSanction({ type }) {
+export function isSanction({ type }) {
   return type !== 'goal' && type !== 'sub'
 }
 
@@ -53,7 +53,6 @@ function resolveDiscipline(events, preset) {
   }
 
   const resolvedEvents = sortEvents(events.filter(({ deleted }) => !deleted)).map((event) => {
-    if (!isSanction(event)) return event
     const recipientKey = getRecipientKey(event)
     const isSecondCaution =
       isCautionType(event, preset) && addCaution(event) && !sentOffKeys.has(recipientKey)
@@ -68,9 +67,16 @@ export function resolveSecondCautions(events, preset) {
   return resolveDiscipline(events, preset).resolvedEvents
 }
 
-/** Returns the cards and sin bins of resolveSecondCautions, without sorting the other events. */
-export function resolveSanctions(events, preset) {
-  return resolveSecondCautions(events.filter(isSanction), preset)
+// The watch needs a match's sanctions several times for each tap, and once for each tick.
+const sanctionsByMatch = new WeakMap()
+
+/** Returns the cards and sin bins of resolveSecondCautions, as a frozen array. */
+export function getSanctions(match) {
+  if (!sanctionsByMatch.has(match)) {
+    const sanctions = resolveSecondCautions(match.events.filter(isSanction), match.presetSnapshot)
+    sanctionsByMatch.set(match, Object.freeze(sanctions))
+  }
+  return sanctionsByMatch.get(match)
 }
 
 /** Returns one event per caution: a yellow card with its sin bin appears once. */

@@ -1,6 +1,6 @@
 import { getNextSteps } from './breaks'
 import { isPeriodInProgress } from './clocks'
-import { getRecipientKey, resolveSanctions } from './discipline'
+import { getRecipientKey, getSanctions } from './discipline'
 import { createEvent } from './events'
 import { isMatchInProgress } from './liveMatch'
 import { findPlayerName, getPlayerStatuses } from './players'
@@ -107,8 +107,8 @@ export function redoEvent(match) {
   return { ...replaceEvent(match, { ...event, deleted: false }), redoEventIds }
 }
 
-function getSecondCautions({ events, presetSnapshot }) {
-  return resolveSanctions(events, presetSnapshot).filter(({ type }) => type === 'secondYellowRed')
+function getSecondCautions(match) {
+  return getSanctions(match).filter(({ type }) => type === 'secondYellowRed')
 }
 
 /** Returns the second caution of a player who had none in previousMatch, or null. */

@@ -4,8 +4,10 @@ import {
   countRecipients,
   getCautions,
   getRecipientKey,
+  getSanctions,
+  isSanction,
   isSendingOff,
-  resolveSanctions,
+  resolveSecondCautions,
 } from './discipline'
 import { sortEvents } from './events'
 import { mapSides } from './sides'
@@ -17,8 +19,13 @@ function getRunningSecSince(match, { periodIndex, clockSec }, nowMs) {
   return totalSec - getRunningSec(match.periods[periodIndex], clockSec)
 }
 
-function findActiveSinBins(match, sanctions, nowMs) {
+/**
+ * Returns the sin bins being served, the first to end first, as
+ * `[{ id, side, playerNumber, playerName, remainingSec }]`. `id` is the event's.
+ */
+export function getActiveSinBins(match, nowMs) {
   if (match.state === 'shootout' || match.state === 'finished') return []
+  const sanctions = getSanctions(match)
   const sentOffKeys = new Set(sanctions.filter(isSendingOff).map(getRecipientKey))
   const lengthSec = match.presetSnapshot.sinBinMin * SECONDS_PER_MINUTE
 
@@ -34,22 +41,13 @@ function findActiveSinBins(match, sanctions, nowMs) {
     .filter(({ remainingSec }) => remainingSec > 0)
 }
 
-/**
- * Returns the sin bins being served, the first to end first, as
- * `[{ id, side, playerNumber, playerName, remainingSec }]`. `id` is the event's.
- */
-export function getActiveSinBins(match, nowMs) {
-  return findActiveSinBins(match, resolveSanctions(match.events, match.presetSnapshot), nowMs)
-}
-
 /** Returns `{ home, away }` of `{ playerCount, isReduced, isBelowMinimum, sinBins }`. */
 export function getTeamStatuses(match, nowMs) {
   const { teamSize, minPlayers } = match.presetSnapshot
-  const sanctions = resolveSanctions(match.events, match.presetSnapshot)
-  const sendingOffs = sanctions.filter(
+  const sendingOffs = getSanctions(match).filter(
     (event) => isSendingOff(event) && event.recipientType === 'player',
   )
-  const sinBins = findActiveSinBins(match, sanctions, nowMs)
+  const sinBins = getActiveSinBins(match, nowMs)
 
   return mapSides((side) => {
     const filterSide = (list) => list.filter((entry) => entry.side === side)
@@ -69,20 +67,24 @@ export function getTeamStatuses(match, nowMs) {
  * beforeEventId, as it stood before that event.
  */
 export function getPlayerStatuses(match, side, beforeEventId = null) {
-  const sortedEvents = sortEvents(match.events)
+  const sortedEvents = sortEvents(
+    match.events.filter(
+      (event) => event.id === beforeEventId || (event.side === side && isSanction(event)),
+    ),
+  )
   const endIndex = sortedEvents.findIndex(({ id }) => id === beforeEventId)
   const events = endIndex === -1 ? sortedEvents : sortedEvents.slice(0, endIndex)
   const isShootout =
     endIndex === -1 ? match.state === 'shootout' : sortedEvents[endIndex].matchPhase === 'shootout'
   const playerEvents = events.filter(
-    (event) => event.side === side && event.playerNumber && event.recipientType !== 'official',
+    (event) => event.playerNumber && event.recipientType !== 'official',
   )
 
   const statuses = {}
   for (const { playerNumber, matchPhase } of getCautions(playerEvents, match.presetSnapshot)) {
     if ((matchPhase === 'shootout') === isShootout) statuses[playerNumber] = 'cautioned'
   }
-  for (const event of resolveSanctions(playerEvents, match.presetSnapshot)) {
+  for (const event of resolveSecondCautions(playerEvents, match.presetSnapshot)) {
     if (isSendingOff(event)) statuses[event.playerNumber] = 'sentOff'
   }
   return statuses
