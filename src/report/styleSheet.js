@@ -17,7 +17,7 @@ const BODY_RULES = `
   @media screen { body { padding: ${PAGE_MARGIN}; } }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { text-align: start; vertical-align: top; }
-  .columns tr, #result, #totals, #signatures { break-inside: avoid; }
+  .columns tr, #result, #totals, #notes, #signatures { break-inside: avoid; }
   i, .empty, .details, .label { color: #444; }
   .label { font-size: 7.5pt; }
   .heading { font-size: 8pt; font-weight: 700; text-transform: uppercase; }

@@ -25,9 +25,9 @@ test.afterEach(() => {
 })
 
 /** Shares the report from the phone, prints the shared HTML and returns the PDF's path. */
-async function printReport(match) {
+async function printReport(match, languageCode = 'en') {
   const { page, phone, reset, evaluateEnvironment } = preview
-  await reset({ matches: [match], settings: { showsOffenceCodes: true } })
+  await reset({ matches: [match], languageCode, settings: { showsOffenceCodes: true } })
   for (const testId of [`match-${match.id}`, 'open-report', 'preview-report', 'share-report']) {
     await phone.getByTestId(testId).click()
   }
@@ -88,6 +88,19 @@ test('each team has its goals in its own column', async () => {
   expect(readColumnText(path, 'home')).toContain('88′ 3 Callum Doyle (og)')
   expect(readColumnText(path, 'away')).toContain('33′ 10 Rui Silva (pen)')
 })
+
+test('the notes move to the second page whole, with the signatures', async () => {
+  const notes = ['First line', ...Array(20).fill('More'), 'Last line'].join('\n')
+  const text = readPdfText(await printReport({ ...BUSY_MATCH, notes }), ['-f', '2', '-l', '2'])
+
+  expect(text).toMatch(/NOTES First line .* Last line SIGNATURES/)
+})
+
+for (const language of ['de', 'ja', 'ar']) {
+  test(`a match of 24 events fits one page in ${language}`, async () => {
+    expect(readPdfInfo(await printReport(BUSY_MATCH, language))).toMatch(/Pages: +1\n/)
+  })
+}
 
 test('a report of 60 events repeats the team and section headings on its second page', async () => {
   const text = readPdfText(await printReport(LONGEST_MATCH), ['-f', '2', '-l', '2'])
