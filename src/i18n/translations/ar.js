@@ -972,8 +972,8 @@ export default {
     goal: 'هدف!',
     ownGoal: 'هدف عكسي',
     penaltyGoal: 'هدف من ركلة جزاء!',
-    penaltyMinute: '%{minute} (جزاء)',
-    ownGoalMinute: '%{minute} (عكسي)',
+    penaltyMinute: '\u2066%{minute}\u2069 (جزاء)',
+    ownGoalMinute: '\u2066%{minute}\u2069 (عكسي)',
     shootout: 'ركلات الترجيح',
     kickScored: 'سُجّلت',
     kickMissed: 'ضاعت',
@@ -998,5 +998,6 @@ export default {
       title: 'الإعادات تتطلب اشتراكًا',
       message: 'اشترك لمشاهدة أي مباراة من جديد، هدفًا بهدف.',
     },
+    minute: '\u2066%{minute}\u2069',
   },
 }

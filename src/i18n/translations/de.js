@@ -673,7 +673,7 @@ export default {
       halfTime: 'HZ',
     },
     healthAccessOff: {
-      title: 'Gesundheitszugriff aus',
+      title: 'Kein Zugriff auf den Puls',
       message:
         'Diese Berechtigung erteilst du auf der Uhr. Erlaube Refdial dort vor dem nächsten Spiel in den Einstellungen den Zugriff auf die Sensoren.',
       openSettings: 'Einstellungen öffnen',
@@ -963,5 +963,6 @@ export default {
       title: 'Replays gibt es im Abo',
       message: 'Mit Abo siehst du jedes Spiel noch einmal, Tor für Tor.',
     },
+    minute: '%{minute}',
   },
 }

@@ -489,6 +489,7 @@ export default {
       title: 'Replays need a subscription',
       message: 'Subscribe to watch any match again, goal by goal.',
     },
+    minute: '%{minute}',
   },
   presets: {
     list: {

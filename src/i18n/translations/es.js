@@ -500,6 +500,7 @@ export default {
       title: 'Las repeticiones requieren suscripción',
       message: 'Suscríbete para volver a ver cualquier partido, gol a gol.',
     },
+    minute: '%{minute}',
   },
   presets: {
     list: {

@@ -496,6 +496,7 @@ export default {
       title: 'Les replays nécessitent un abonnement',
       message: 'Abonnez-vous pour revoir chaque match, but par but.',
     },
+    minute: '%{minute}',
   },
   presets: {
     list: {

@@ -484,6 +484,7 @@ export default {
       title: 'Replay memerlukan langganan',
       message: 'Berlangganan untuk menonton ulang laga apa pun, gol demi gol.',
     },
+    minute: '%{minute}',
   },
   presets: {
     list: {

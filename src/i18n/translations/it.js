@@ -497,6 +497,7 @@ export default {
       title: 'Per i replay serve un abbonamento',
       message: 'Abbonati per rivedere ogni partita, gol dopo gol.',
     },
+    minute: '%{minute}',
   },
   presets: {
     list: {

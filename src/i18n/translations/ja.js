@@ -919,5 +919,6 @@ export default {
       title: 'リプレイには登録が必要です',
       message: '登録すると、どの試合も得点ごとに振り返れます。',
     },
+    minute: '%{minute}',
   },
 }

@@ -906,5 +906,6 @@ export default {
       title: '리플레이는 구독이 필요합니다',
       message: '구독하면 어떤 경기든 한 골씩 다시 볼 수 있습니다.',
     },
+    minute: '%{minute}',
   },
 }

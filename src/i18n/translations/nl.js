@@ -953,5 +953,6 @@ export default {
       title: 'Herhalingen zijn voor abonnees',
       message: 'Abonneer je en kijk elke wedstrijd terug, goal voor goal.',
     },
+    minute: '%{minute}',
   },
 }

@@ -987,5 +987,6 @@ export default {
       title: 'Powtórki wymagają subskrypcji',
       message: 'Subskrybuj, aby obejrzeć każdy mecz jeszcze raz, gol po golu.',
     },
+    minute: '%{minute}',
   },
 }

@@ -490,6 +490,7 @@ export default {
       title: 'Replays são para assinantes',
       message: 'Assine para rever qualquer jogo, gol a gol.',
     },
+    minute: '%{minute}',
   },
   presets: {
     list: {

@@ -931,5 +931,6 @@ export default {
       title: 'Repriser kräver prenumeration',
       message: 'Prenumerera för att se valfri match igen, mål för mål.',
     },
+    minute: '%{minute}',
   },
 }

@@ -923,5 +923,6 @@ export default {
       title: 'Tekrarlar için abonelik gerekir',
       message: 'Her maçı gol gol yeniden izlemek için abone olun.',
     },
+    minute: '%{minute}',
   },
 }

@@ -833,5 +833,6 @@ export default {
     unreadable: { title: '无法打开此回放', message: '文件丢失或已损坏。比赛仍在，可以重新生成。' },
     failed: { title: '无法生成回放', message: '请清理手机空间后重试。' },
     locked: { title: '回放需要订阅', message: '订阅后可逐球重温任何比赛。' },
+    minute: '%{minute}',
   },
 }

@@ -31,11 +31,11 @@ function OffenceDialog({ match, event, onDismiss }) {
   const { t, isRightToLeft } = useI18n()
   const updateEvent = useUpdateEvent(match.id)
   const offences = event.type === 'red' ? SENDING_OFF_OFFENCES : CAUTION_OFFENCES
-  const { time, title } = describeCard(event, match.presetSnapshot, { t, isRightToLeft })
+  const time = formatEventTime(event, match.presetSnapshot, t)
   return (
     <OptionDialog
       visible
-      title={joinDetails([time, title], isRightToLeft)}
+      title={joinDetails([time, t('eventForm.offence')], isRightToLeft)}
       options={offences.map((value) => ({ value, label: t(`common.offences.${value}`) }))}
       onChange={(offence) => updateEvent(event.id, { offence })}
       onDismiss={onDismiss}

@@ -34,7 +34,7 @@ function Page({ html }) {
         style={[styles.page, { height }]}
         accessibilityLabel={t('report.preview.page')}
       />
-      <Text variant="bodySmall" style={styles.hint}>
+      <Text variant="bodySmall" maxFontSizeMultiplier={1.3} style={styles.hint}>
         {t('report.preview.zoomHint')}
       </Text>
     </View>

@@ -6,6 +6,8 @@ import { useI18n } from '../../../i18n'
 import { useThemedStyles } from '../../../theme'
 
 const BAR_HEIGHT = 8
+// Larger labels would leave no width for the bar.
+const MAX_FONT_SCALE = 1.3
 
 export function HeatLegend() {
   const { t, isRightToLeft } = useI18n()
@@ -16,7 +18,7 @@ export function HeatLegend() {
 
   return (
     <View aria-hidden style={styles.row}>
-      <Text variant="bodyMedium" style={styles.label}>
+      <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
         {t('map.legend.less')}
       </Text>
       <View style={styles.bar}>
@@ -31,7 +33,7 @@ export function HeatLegend() {
           <Rect width="100%" height={BAR_HEIGHT} fill="url(#heat)" />
         </Svg>
       </View>
-      <Text variant="bodyMedium" style={styles.label}>
+      <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
         {t('map.legend.more')}
       </Text>
     </View>
