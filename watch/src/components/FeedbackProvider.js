@@ -40,7 +40,7 @@ export function FeedbackProvider({ children }) {
 }
 
 /**
- * Returns { showNotice({ text, tone?, isLong?, action?: { label, onPress } }), hideNotice(),
+ * Returns { showNotice({ text, tone?, isLong?, isNarrow?, action?: { label, onPress } }), hideNotice(),
  * showProgressRing(durationMs), hideProgressRing() }.
  */
 export function useFeedback() {

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable'
 import { useBackAction } from './useBackAction'
 
 /** The title of a ScrollList. A tap on it, or the back gesture, calls `onBack`. */
-export function ListHeader({ title, leading, onBack }) {
+export function ListHeader({ title, leading, isFigure = false, onBack }) {
   const { t, isRightToLeft } = useI18n()
   useBackAction(onBack)
   return (
@@ -26,7 +26,13 @@ export function ListHeader({ title, leading, onBack }) {
           color={COLORS.secondaryText}
         />
         {leading}
-        <Label isScalable lineCount={2} style={styles.text}>
+        <Label
+          isScalable
+          isFigure={isFigure}
+          size={isFigure ? 14 : 13}
+          lineCount={2}
+          style={styles.text}
+        >
           {title}
         </Label>
       </View>
@@ -35,7 +41,7 @@ export function ListHeader({ title, leading, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 40, alignItems: 'center', justifyContent: 'center', paddingTop: 14 },
-  title: { maxWidth: 128, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  header: { minHeight: 40, alignItems: 'center', justifyContent: 'center', paddingTop: 17 },
+  title: { maxWidth: 122, flexDirection: 'row', alignItems: 'center', gap: 3 },
   text: { flexShrink: 1 },
 })

@@ -5,18 +5,22 @@ import { Label } from './Label'
 import { COLORS, TONES } from './theme'
 import { Touchable } from './Touchable'
 
-/** A brief message that starts under the large clock, so that it never hides the time. */
-export function Notice({ text, tone = 'bright', action }) {
+/**
+ * A brief message that starts under the large clock, so that it never hides the time. A notice that
+ * `isNarrow` also leaves the buttons on either side of it visible.
+ */
+export function Notice({ text, tone = 'bright', isNarrow = false, action }) {
   const { background, foreground } = TONES[tone]
   return (
     <View style={styles.layer}>
-      <View style={[styles.pill, { backgroundColor: background }]}>
-        <View style={styles.message}>
+      <View style={[styles.pill, isNarrow && styles.narrowPill, { backgroundColor: background }]}>
+        <View style={[styles.message, isNarrow && styles.narrowMessage]}>
           <Label
             testID="watch-notice"
             role="alert"
             aria-live="polite"
             color={foreground}
+            isFigure={isNarrow}
             size={action ? 12 : 13}
             lineCount={4}
           >
@@ -57,6 +61,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   message: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 4, pointerEvents: 'none' },
+  narrowPill: { maxWidth: 116 },
+  narrowMessage: { paddingHorizontal: 7 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -44,7 +44,7 @@ export function useHoldPress({ hint, onHold, onTap, hasOwnProgress = false }) {
   function handleTap() {
     if (isReleaseAfterHold(pressRef.current)) completeHold()
     else if (onTap) onTap()
-    else showNotice({ text: hint })
+    else showNotice({ text: hint, isNarrow: true })
   }
 
   function completeHold() {

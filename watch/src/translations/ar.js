@@ -124,7 +124,7 @@ export default {
       many: '%{count} لاعبًا',
       other: '%{count} لاعب',
     },
-    minimum: 'أدنى %{minimum}',
+    minimum: 'الحد %{minimum}',
     belowMinimum: 'اللاعبون أقل من %{minimum}',
     subscribe: 'اشترك من هاتفك لتسجيل الأهداف والبطاقات',
     mayReturn: 'يمكنه العودة: %{players}',
@@ -268,11 +268,11 @@ export default {
     },
     ring: 'المنقضي من الاستراحة',
     holdForPeriod: {
-      half2: 'اضغط مطولًا للشوط 2',
+      half2: 'اضغط مطولًا للشوط\u00a02',
       quarter2: 'اضغط مطولًا للربع 2',
       quarter3: 'اضغط مطولًا للربع 3',
       quarter4: 'اضغط مطولًا للربع 4',
-      extra2: 'اضغط مطولًا للشوط 2',
+      extra2: 'اضغط مطولًا للشوط\u00a02',
     },
     holdForStep: {
       extraTime: 'اضغط مطولًا للإضافي',

@@ -121,11 +121,7 @@ export default {
     subscribe: 'Subscribe on your phone to record goals and cards',
     mayReturn: 'May return: %{players}',
   },
-  lock: {
-    locked: 'Touch locked',
-    holdToUnlock: 'Hold the lock to unlock',
-    unlock: 'Tap to unlock',
-  },
+  lock: { locked: 'Touch locked', holdToUnlock: 'Hold to unlock', unlock: 'Tap to unlock' },
   crown: {
     title: 'Crown controls',
     message: 'Turn, then let go.',

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { COLORS, Label } from '../../components'
 
-const STROKE_WIDTH = 1.5
+const STROKE_WIDTH = 2
 const COPY_COUNT = 8
 const COPY_STYLES = Array.from({ length: COPY_COUNT }, (_, index) => {
   const angle = (2 * Math.PI * index) / COPY_COUNT

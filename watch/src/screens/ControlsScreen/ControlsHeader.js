@@ -30,6 +30,7 @@ export function ControlsHeader() {
   return (
     <View style={styles.header}>
       <ListHeader
+        isFigure
         title={joinFacts(matchClock, format.date(clock.getWallMs(), 'time'))}
         onBack={router.close}
       />

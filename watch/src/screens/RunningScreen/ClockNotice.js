@@ -28,12 +28,18 @@ export function ClockNotice() {
   if (isAddedTime && addedClockSec < REGULATION_END_NOTICE_SEC) {
     const values = { clock: formatClock(regulationEndSec), minutes: addedMin }
     const text = addedMin > 0 ? t('running.addMinutes', values) : t('running.addNothing', values)
-    return <Notice tone="warning" text={text} />
+    return <Notice isNarrow tone="warning" text={text} />
   }
 
   const players = listEndedSinBins(match, nowMs).map(({ side, playerNumber }) =>
     `${teams[side].code} ${formatPlayer(playerNumber)}`.trim(),
   )
   if (players.length === 0) return null
-  return <Notice tone="primary" text={t('running.mayReturn', { players: joinFacts(...players) })} />
+  return (
+    <Notice
+      isNarrow
+      tone="primary"
+      text={t('running.mayReturn', { players: joinFacts(...players) })}
+    />
+  )
 }

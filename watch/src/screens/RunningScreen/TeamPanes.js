@@ -22,6 +22,11 @@ const RING_INSET = 9
 const INNER_SIZE = DIAL_SIZE - 2 * RING_INSET
 const PANE_HEIGHT = DIAL_SIZE - RING_INSET - CLOCK_AREA_HEIGHT
 
+function getCodeSize(goalCount) {
+  if (goalCount === null) return 22
+  return goalCount < 10 ? 15 : 13
+}
+
 /** `goalCount` is null in a match without a recorded score. A screen reader reads the content. */
 function TeamPane({ team, goalCount, isLocked, onPress }) {
   const { side, name, code, colors } = team
@@ -42,7 +47,7 @@ function TeamPane({ team, goalCount, isLocked, onPress }) {
       <View style={[styles.content, alignment]}>
         <View style={[styles.scoreRow, !isHome && styles.reversedRow]}>
           <View style={alignment}>
-            <Label aria-label={name} isFigure size={goalCount === null ? 22 : 15} color={color}>
+            <Label aria-label={name} isFigure size={getCodeSize(goalCount)} color={color}>
               {code}
             </Label>
             <PlayerCount side={side} color={color} />
