@@ -35,7 +35,7 @@ function OffenceDialog({ match, event, onDismiss }) {
   return (
     <OptionDialog
       visible
-      title={joinDetails([time, t('eventForm.offence')], isRightToLeft)}
+      title={joinDetails([t('eventForm.offence'), time], isRightToLeft)}
       options={offences.map((value) => ({ value, label: t(`common.offences.${value}`) }))}
       onChange={(offence) => updateEvent(event.id, { offence })}
       onDismiss={onDismiss}

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   teams: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
   team: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   teamName: { flex: 2, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
   kicks: { flex: 3, flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
 })
