@@ -178,7 +178,7 @@ export default {
       abandoned: 'Abandoned',
     },
     tabs: { events: 'Events', workout: 'Workout', map: 'Map' },
-    exports: { report: 'Report PDF', card: 'Image', replay: 'Replay' },
+    exports: { report: 'Report PDF', card: 'Social card', replay: 'Replay' },
     breaks: {
       half1: 'Half-time',
       half2: 'End of normal time',
