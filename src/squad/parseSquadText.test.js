@@ -231,6 +231,10 @@ describe('an error', () => {
     expect(getErrors('#,Name,Shirt\n1,Ana Costa,1\n2,Sam Reid,')).toEqual([[3, 'missingNumber']])
   })
 
+  test('is reported for a sentence below names that are title words', () => {
+    expect(getErrors('7 Field\nSee you at 10')).toEqual([[2, 'notAPlayer']])
+  })
+
   test('counts the lines inside a quoted cell', () => {
     expect(getErrors('No,Name,Notes\n1,Ana,"a\nb"\n1,Sam,')).toEqual([[4, 'duplicateNumber']])
   })

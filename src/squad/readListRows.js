@@ -111,16 +111,15 @@ function readRow({ text, tokens, isTabular, inlinePlayers }, rowIndex, layout) {
 
 function detectLayout(tokenizedRows) {
   const tokenRows = tokenizedRows.map(({ tokens }) => tokens)
-  const playerRows = tokenRows.filter(
-    (tokens) => tokens.some(isNumberToken) && !getNames(tokens).some(isNameLikeTitle),
-  )
+  const numberedRows = tokenRows.filter((tokens) => tokens.some(isNumberToken))
+  const playerRows = numberedRows.filter((tokens) => !getNames(tokens).some(isNameLikeTitle))
   const hasLowerCaseWord = (tokens) => getNames(tokens).join(' ').split(' ').some(startsInLowerCase)
   return {
     hasRowIndexes: hasRowIndexes(tokenRows),
     nameCells: findNameCells(
       tokenizedRows.filter(({ isTabular }) => isTabular).map(({ tokens }) => getNames(tokens)),
     ),
-    isCapitalized: !isMajority(playerRows, hasLowerCaseWord),
+    isCapitalized: !isMajority(numberedRows, hasLowerCaseWord),
     hasSurnamesFirst: isMajority(playerRows, ([{ name }]) => name?.includes(' ') === false),
     firstPlayerIndex: tokenRows.indexOf(playerRows[0]),
   }
