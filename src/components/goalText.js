@@ -7,9 +7,9 @@ export function getScorerName({ playerName, playerNumber }, t) {
   )
 }
 
-/** Returns "33′", "33′ (pen)" or "33′ (og)". */
+/** Returns "33′", "33′ (pen)" or "33′ (og)". Arabic isolates it, or "45+2′" would be reversed. */
 export function formatGoalMinute(goal, preset, t) {
   const minute = formatEventMinute(goal, preset)
   if (goal.isOwnGoal) return t('replay.ownGoalMinute', { minute })
-  return goal.isPenalty ? t('replay.penaltyMinute', { minute }) : minute
+  return goal.isPenalty ? t('replay.penaltyMinute', { minute }) : t('replay.minute', { minute })
 }

@@ -11,7 +11,7 @@ function getGoalCaption(goal, preset, t) {
     headline: goal.isOwnGoal ? t('replay.ownGoal') : goalHeadline,
     detail: joinParts([
       getScorerName(goal, t) ?? getTeamName(preset, goal.scoringSide, t),
-      formatEventMinute(goal, preset),
+      t('replay.minute', { minute: formatEventMinute(goal, preset) }),
     ]),
     side: goal.scoringSide,
   }
