@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 import { IconButton, Text, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -43,8 +43,8 @@ export function AppBar({ title, onBack, actions, children }) {
             <Text
               role="heading"
               variant="titleLarge"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              numberOfLines={PixelRatio.getFontScale() > 1 ? 2 : 1}
+              maxFontSizeMultiplier={1.25}
               style={styles.title}
             >
               {title}

@@ -32,7 +32,9 @@ export function AppDialog({
         overlayAccessibilityLabel={t('common.actions.close')}
         contentContainerStyle={styles.dialog}
       >
-        <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+        <Dialog.Title numberOfLines={4} maxFontSizeMultiplier={1.5} style={styles.title}>
+          {title}
+        </Dialog.Title>
         <ScrollView
           ref={scrollViewRef}
           persistentScrollbar

@@ -41,7 +41,12 @@ export function Button({ label, icon, mode = 'filled', isLoading, disabled, styl
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, borderRadius: 24, justifyContent: 'center' },
+  button: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: 24,
+    justifyContent: 'center',
+  },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,7 +28,7 @@ export function ListRow({
         <Icon source={icon} size={24} color={isDestructive ? colors.error : colors.primary} />
       )}
       <View style={styles.texts}>
-        <Text variant="bodyLarge" style={isDestructive && styles.destructive}>
+        <Text variant="bodyLarge" style={[styles.label, isDestructive && styles.destructive]}>
           {label}
         </Text>
         {Boolean(description) && (
@@ -71,6 +71,7 @@ const createStyles = (colors) =>
       paddingHorizontal: SCREEN_PADDING,
     },
     texts: { flex: 1, alignItems: 'flex-start', paddingVertical: 10 },
-    description: { color: colors.onSurfaceVariant },
+    label: { maxWidth: '100%' },
+    description: { maxWidth: '100%', color: colors.onSurfaceVariant },
     destructive: { color: colors.error },
   })

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native'
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -40,6 +40,9 @@ export function OnboardingScreen() {
   const { key, Illustration } = SLIDES[slideIndex]
   const title = t(`onboarding.slides.${key}.title`)
   useAnnouncement(title)
+  // Large text needs the illustration's space.
+  const illustrationSize =
+    (height * ILLUSTRATION_HEIGHT_FRACTION) / Math.max(1, PixelRatio.getFontScale())
 
   const showNextSlide = () => setSlideIndex(Math.min(slideIndex + 1, LAST_INDEX))
   const showPreviousSlide = () => setSlideIndex(Math.max(slideIndex - 1, 0))
@@ -51,11 +54,11 @@ export function OnboardingScreen() {
 
   return (
     <View onLayout={onLayout} style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScrollView contentContainerStyle={styles.slide}>
+      <ScrollView key={key} contentContainerStyle={styles.slide}>
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
           <View collapsable={false} style={styles.slide}>
             <View style={styles.hero}>
-              <Illustration size={height * ILLUSTRATION_HEIGHT_FRACTION} />
+              <Illustration size={illustrationSize} />
             </View>
             <View style={styles.texts}>
               <View

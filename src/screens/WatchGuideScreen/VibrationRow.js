@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
 
-import { ListRow } from '../../components'
 import { useI18n } from '../../i18n'
 import { VIBRATION_PATTERNS } from '../../match'
-import { useThemedStyles } from '../../theme'
+import { SCREEN_PADDING, useThemedStyles } from '../../theme'
 
 const MS_PER_DP = 24
 
@@ -14,7 +14,10 @@ export function VibrationRow({ kind }) {
   const pattern = VIBRATION_PATTERNS[kind]
   const pulseCount = Math.ceil(pattern.length / 2)
   return (
-    <ListRow label={t(`guide.vibrations.kinds.${kind}`)}>
+    <View style={styles.row}>
+      <Text variant="bodyLarge" style={styles.label}>
+        {t(`guide.vibrations.kinds.${kind}`)}
+      </Text>
       <View
         accessible
         role="img"
@@ -29,12 +32,22 @@ export function VibrationRow({ kind }) {
           />
         ))}
       </View>
-    </ListRow>
+    </View>
   )
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: 8,
+      paddingHorizontal: SCREEN_PADDING,
+      paddingVertical: 14,
+    },
+    label: { flexShrink: 1 },
     pattern: { flexDirection: 'row' },
     pulse: { height: 12, borderRadius: 4, backgroundColor: colors.primary },
   })

@@ -40,7 +40,7 @@ export function TeamTile({ side, onPress }) {
           {name}
         </Text>
         <View style={styles.link}>
-          <Text variant="labelMedium" style={styles.linkText}>
+          <Text variant="labelMedium" maxFontSizeMultiplier={1.5} style={styles.linkText}>
             {squadText}
           </Text>
           <Icon
@@ -59,6 +59,6 @@ const createStyles = (colors) =>
     tile: { flex: 1, borderRadius: CARD_RADIUS, backgroundColor: colors.surface },
     content: { alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 12 },
     name: { maxWidth: '100%', textAlign: 'center' },
-    link: { flexDirection: 'row', alignItems: 'center' },
+    link: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
     linkText: { flexShrink: 1, textAlign: 'center', color: colors.primary },
   })
