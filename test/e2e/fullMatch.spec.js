@@ -74,5 +74,6 @@ test('a cup tie goes from the kickoff to sudden death and arrives on the phone',
     await expect(get('start-screen')).toBeVisible()
   })
 
+  expect(preview.consoleMessages).toEqual([])
   expect(preview.consoleProblems).toEqual([])
 })

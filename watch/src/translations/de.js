@@ -125,11 +125,7 @@ export default {
     subscribe: 'Für Tore und Karten am Handy abonnieren',
     mayReturn: 'Rückkehr: %{players}',
   },
-  lock: {
-    locked: 'Gesperrt',
-    holdToUnlock: 'Zum Entsperren Schloss halten',
-    unlock: 'Tippen: entsperren',
-  },
+  lock: { locked: 'Gesperrt', holdToUnlock: 'Halten: entsperren', unlock: 'Tippen: entsperren' },
   crown: {
     title: 'Kronengesten',
     message: 'Drehen, dann loslassen.',
@@ -150,7 +146,7 @@ export default {
     letGoToSave: 'Loslassen speichert',
     letGoToConfirm: 'Loslassen bestätigt',
     letGoToCancel: 'Loslassen bricht ab',
-    undoLimit: 'Nur die letzten 2 Min.',
+    undoLimit: 'Nur die letzten 2\u00a0Min.',
   },
   controls: {
     title: 'Steuerung',
@@ -160,7 +156,7 @@ export default {
     end: 'Abpfiff',
     lock: 'Sperren',
     card: 'Karte',
-    reopen: 'Weiter',
+    reopen: 'Fortsetzen',
     holdToReopen: 'Halten: Abschnitt fortsetzen',
     whichTeam: 'Welches Team?',
     cancelShootout: 'Elfmeter abbrechen',

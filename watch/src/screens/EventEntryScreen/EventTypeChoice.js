@@ -40,7 +40,7 @@ export function EventTypeChoice({ team, title, onChoose, onCancel }) {
   return (
     <View testID="watch-event-type-screen" style={styles.screen}>
       <View style={styles.title}>
-        <Kit colors={team.colors} size={17} />
+        <Kit colors={team.colors} size={15} />
         <Label role="heading">{title}</Label>
       </View>
       <View style={styles.tiles}>
@@ -65,6 +65,6 @@ export function EventTypeChoice({ team, title, onChoose, onCancel }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
-  title: { height: 33, flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 12 },
+  title: { height: 33, flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 11 },
   tiles: { height: 111, justifyContent: 'center', gap: 3 },
 })
