@@ -67,5 +67,5 @@ const createStyles = (colors) =>
     action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0 },
     titleArea: { flex: 1, paddingHorizontal: 4 },
     titleAreaAtEdge: { paddingStart: SCREEN_PADDING - 4 },
-    title: { color: colors.onAppBar },
+    title: { paddingVertical: 4, color: colors.onAppBar },
   })

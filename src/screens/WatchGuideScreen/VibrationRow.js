@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 
 import { useI18n } from '../../i18n'
@@ -6,6 +6,8 @@ import { VIBRATION_PATTERNS } from '../../match'
 import { SCREEN_PADDING, useThemedStyles } from '../../theme'
 
 const MS_PER_DP = 24
+// The pattern moves below a label that would be narrower than this, times the font scale.
+const MIN_LABEL_WIDTH = 110
 
 /** Draws the pattern of a vibration kind to scale: a bar for each pulse. */
 export function VibrationRow({ kind }) {
@@ -15,7 +17,10 @@ export function VibrationRow({ kind }) {
   const pulseCount = Math.ceil(pattern.length / 2)
   return (
     <View style={styles.row}>
-      <Text variant="bodyLarge" style={styles.label}>
+      <Text
+        variant="bodyLarge"
+        style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * PixelRatio.getFontScale() }]}
+      >
         {t(`guide.vibrations.kinds.${kind}`)}
       </Text>
       <View
@@ -42,12 +47,11 @@ const createStyles = (colors) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'space-between',
       gap: 8,
       paddingHorizontal: SCREEN_PADDING,
       paddingVertical: 14,
     },
-    label: { flexShrink: 1 },
+    label: { flexGrow: 1, flexShrink: 1 },
     pattern: { flexDirection: 'row' },
     pulse: { height: 12, borderRadius: 4, backgroundColor: colors.primary },
   })
