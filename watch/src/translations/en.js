@@ -110,7 +110,7 @@ export default {
     paused: 'Paused',
     added: 'Added %{minutes} min',
     addMinutes: '%{clock} · add %{minutes} min',
-    addNothing: '%{clock} · no added time',
+    addNothing: '%{clock} · none added',
     ring: 'Time elapsed',
     holdToPause: 'Hold to pause',
     holdToResume: 'Hold to resume',
