@@ -41,7 +41,7 @@ export function createFakeBilling(clock, storedValues = new Map()) {
     return getRecord().plan === null
   }
 
-  async function contactStore() {
+  async function simulateStoreRequest() {
     if (storeBehavior === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS))
     if (storeBehavior === 'refused' || storeBehavior === 'offline') {
       throw Object.assign(new Error(`storeBehavior is ${storeBehavior}`), { code: storeBehavior })
@@ -49,7 +49,7 @@ export function createFakeBilling(clock, storedValues = new Map()) {
   }
 
   async function getEntitlement() {
-    await contactStore()
+    await simulateStoreRequest()
     return readEntitlement()
   }
 
@@ -57,16 +57,16 @@ export function createFakeBilling(clock, storedValues = new Map()) {
     getEntitlement,
     restore: getEntitlement,
     onChange: changes.subscribe,
-    openManagement: contactStore,
+    openManagement: simulateStoreRequest,
 
     async getPlans() {
-      await contactStore()
+      await simulateStoreRequest()
       const trialDays = isTrialEligible() ? TRIAL_DAYS : 0
       return Object.entries(PLAN_PRICES).map(([plan, price]) => ({ plan, price, trialDays }))
     },
 
     async purchase(plan) {
-      await contactStore()
+      await simulateStoreRequest()
       if (storeBehavior === 'pending' || storeBehavior === 'cancelled') {
         return { status: storeBehavior }
       }

@@ -13,6 +13,7 @@ const DAYS_BETWEEN_MATCHES = 4.5
 const SEASON_MATCH_COUNT = 34
 const { red, white, blue, yellow, black, green, sky, purple, orange } = KIT_COLORS
 
+// The teams, competitions, venues and surnames are model-written sample data.
 const TEAMS = [
   { name: 'Riverside', colors: [red, white] },
   { name: 'Oakfield', colors: [blue] },
@@ -87,7 +88,7 @@ function createSamplePeriods(matchId, kickoffMs) {
 }
 
 /** Returns a finished match. The same `index` gives the same teams and events. */
-export function createSampleMatch(index, kickoffMs) {
+function createSampleMatch(index, kickoffMs) {
   const id = `sample-${index}`
   const getInteger = createIntegerGenerator(index)
   const home = TEAMS[(2 * index) % TEAMS.length]

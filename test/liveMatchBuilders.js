@@ -13,7 +13,7 @@ import { buildPreset } from './matchBuilders'
 
 // Times are 'minutes:seconds' since the first kickoff, which is at match time 0.
 
-export function toMs(time) {
+export function parseTimeMs(time) {
   const [minutes, seconds] = time.split(':').map(Number)
   return Math.round((minutes * 60 + seconds) * 1000)
 }
@@ -28,10 +28,10 @@ export function buildRunningMatch(overrides) {
 
 /** Returns a match in the break after periodCount periods. Period n spans hour n's first 45 min. */
 export function buildMatchInBreak(periodCount, overrides) {
-  let match = endPeriod(buildRunningMatch(overrides), toMs('45:00'))
+  let match = endPeriod(buildRunningMatch(overrides), parseTimeMs('45:00'))
   for (let index = 1; index < periodCount; index += 1) {
-    match = startNextPeriod(match, toMs(`${index * 60}:00`))
-    match = endPeriod(match, toMs(`${index * 60 + 45}:00`))
+    match = startNextPeriod(match, parseTimeMs(`${index * 60}:00`))
+    match = endPeriod(match, parseTimeMs(`${index * 60 + 45}:00`))
   }
   return match
 }
@@ -41,12 +41,12 @@ export function buildMatchInShootout() {
 }
 
 export function addPause(match, startTime, endTime) {
-  return resumePlay(pausePlay(match, toMs(startTime)), toMs(endTime))
+  return resumePlay(pausePlay(match, parseTimeMs(startTime)), parseTimeMs(endTime))
 }
 
 /** Records an event, by default for the home side. The ids are event-1, event-2 and so on. */
 export function addEvent(match, time, fields) {
   const id = `event-${match.events.length + 1}`
-  const matchTime = getMatchTime(match, toMs(time))
-  return recordEvent(match, { id, side: 'home', ...matchTime, ...fields }, toMs(time))
+  const matchTime = getMatchTime(match, parseTimeMs(time))
+  return recordEvent(match, { id, side: 'home', ...matchTime, ...fields }, parseTimeMs(time))
 }

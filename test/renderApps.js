@@ -7,7 +7,7 @@ import { seedPhone } from '../dev/seedPhone'
 import WatchApp from '../watch/App'
 
 /** Saturday afternoon, after the kickoff of the match that buildMatch returns. */
-export const START_TIME = '2027-01-09T17:00:00.000Z'
+const START_TIME = '2027-01-09T17:00:00.000Z'
 
 const LAYOUTS = {
   phone: { x: 0, y: 0, width: 390, height: 844 },

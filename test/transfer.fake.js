@@ -39,31 +39,34 @@ function createLink(inbox) {
   const sentMessages = []
   let heldMessages = []
 
-  function deliver(text) {
+  function deliverText(text) {
     for (const message of [text, ...heldMessages]) inbox.add(message)
     heldMessages = []
   }
 
-  function transmit(text) {
+  function transmitText(text) {
     sentMessages.push(text)
-    const applyFault = pendingFaults.shift() ?? deliver
+    const applyFault = pendingFaults.shift() ?? deliverText
     applyFault(text)
   }
 
   const controls = {
     /** Every text that the channel accepted, including those that a fault then changed. */
     sentMessages,
-    passNext: () => pendingFaults.push(deliver),
+    passNext: () => pendingFaults.push(deliverText),
     dropNext: () => pendingFaults.push(() => {}),
-    delayNext: (delayMs) => pendingFaults.push((text) => setTimeout(() => deliver(text), delayMs)),
+    delayNext: (delayMs) =>
+      pendingFaults.push((text) => setTimeout(() => deliverText(text), delayMs)),
     /** Holds the next message until a later one has been delivered. */
     reorderNext: () => pendingFaults.push((text) => heldMessages.push(text)),
-    duplicateNext: () => pendingFaults.push((text) => [text, text].forEach(deliver)),
+    duplicateNext: () => pendingFaults.push((text) => [text, text].forEach(deliverText)),
     truncateNext: (keptFraction = 0.5) =>
-      pendingFaults.push((text) => deliver(text.slice(0, Math.floor(text.length * keptFraction)))),
+      pendingFaults.push((text) =>
+        deliverText(text.slice(0, Math.floor(text.length * keptFraction))),
+      ),
     clearFaults: () => pendingFaults.splice(0),
   }
-  return { transmit, controls }
+  return { transmitText, controls }
 }
 
 /**
@@ -91,7 +94,7 @@ export function createFakeConnection() {
           throw new Error(`text must be at most ${MAX_MESSAGE_BYTES} bytes, received ${byteCount}`)
         }
         if (!status.isReachable) throw new Error('Cannot send: isReachable is false')
-        outgoingLink.transmit(text)
+        outgoingLink.transmitText(text)
       },
       onMessage: inbox.subscribe,
       getStatus: async () => status,

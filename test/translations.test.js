@@ -67,9 +67,9 @@ function listUnusedKeys(keys, source) {
   )
   // Period keys such as `half1` are built from a word and a number.
   const isInSource = (segment) => words.has(segment) || words.has(segment.replace(/\d$/, ''))
-  const fitsTemplate = (key) =>
+  const matchesTemplate = (key) =>
     templatePatterns.some((pattern) => pattern.exec(key)?.slice(1).every(isInSource))
-  return keys.filter((key) => !source.includes(`'${key}'`) && !fitsTemplate(key))
+  return keys.filter((key) => !source.includes(`'${key}'`) && !matchesTemplate(key))
 }
 
 test('the language dialog names each language code', () => {

@@ -65,7 +65,7 @@ export function ControlPanel({ controller }) {
           <PanelButton label="Sample season" onPress={controller.loadSampleSeason} />
         </PanelRow>
         <PanelRow label="Start again as">
-          <PanelButton label="New free user" onPress={controller.becomeNewFreeUser} />
+          <PanelButton label="New free user" onPress={controller.resetToFreeUser} />
           <PanelButton label="Trial subscriber" onPress={controller.reset} />
         </PanelRow>
         <PanelRow label="Restart">

@@ -105,7 +105,7 @@ export function createPreviewController() {
       await (isEmpty ? reset() : launchApps(createEnvironment(getMap)))
     },
 
-    becomeNewFreeUser() {
+    resetToFreeUser() {
       return reset({
         subscription: 'free',
         permissions: UNDETERMINED_PERMISSIONS,

@@ -3,7 +3,7 @@ import {
   addPause,
   buildMatchInBreak,
   buildRunningMatch,
-  toMs,
+  parseTimeMs,
 } from '../../test/liveMatchBuilders'
 import { getAlertSchedule, getOverdueAlertKinds } from './alertSchedule'
 import { reopenPeriod, shiftKickoff, shortenLastPause } from './corrections'
@@ -11,12 +11,12 @@ import { formatClock } from './minutes'
 import { adjustAddedTime, endPeriod, pausePlay, resumePlay } from './phases'
 
 function describeSchedule(match, time) {
-  return getAlertSchedule(match, toMs(time)).map(
+  return getAlertSchedule(match, parseTimeMs(time)).map(
     ({ kind, atMs }) => `${formatClock(atMs / 1000)} ${kind}`,
   )
 }
 
-const getIds = (match, time) => getAlertSchedule(match, toMs(time)).map(({ id }) => id)
+const getIds = (match, time) => getAlertSchedule(match, parseTimeMs(time)).map(({ id }) => id)
 
 test('has no added-time alerts with 0 added minutes', () => {
   expect(describeSchedule(buildRunningMatch(), '0:00')).toEqual([
@@ -43,7 +43,7 @@ test('omits an alert from the instant it is due', () => {
 })
 
 test('has only a reminder each minute during a pause', () => {
-  const match = pausePlay(buildRunningMatch(), toMs('43:30'))
+  const match = pausePlay(buildRunningMatch(), parseTimeMs('43:30'))
   expect(describeSchedule(match, '43:30').slice(0, 2)).toEqual([
     '44:30 pauseReminder',
     '45:30 pauseReminder',
@@ -78,10 +78,14 @@ test('gives a moved target a new id', () => {
 })
 
 describe('getOverdueAlertKinds', () => {
-  const pauseAt = (time, match = buildRunningMatch()) => pausePlay(match, toMs(time))
+  const pauseAt = (time, match = buildRunningMatch()) => pausePlay(match, parseTimeMs(time))
 
   function getKindsAfter(match, time, transition, ...parameters) {
-    return getOverdueAlertKinds(match, transition(match, ...parameters, toMs(time)), toMs(time))
+    return getOverdueAlertKinds(
+      match,
+      transition(match, ...parameters, parseTimeMs(time)),
+      parseTimeMs(time),
+    )
   }
 
   test.each([
@@ -109,7 +113,7 @@ describe('getOverdueAlertKinds', () => {
 
   test('returns what fell due before a period was reopened', () => {
     const sinBinMatch = addEvent(buildRunningMatch(), '35:00', { type: 'sinBin' })
-    const match = endPeriod(sinBinMatch, toMs('44:30'))
+    const match = endPeriod(sinBinMatch, parseTimeMs('44:30'))
     expect(getKindsAfter(match, '45:10', reopenPeriod)).toEqual(['periodEnd', 'sinBinEnd'])
   })
 })

@@ -1,4 +1,9 @@
-import { addEvent, buildMatchInBreak, buildRunningMatch, toMs } from '../../test/liveMatchBuilders'
+import {
+  addEvent,
+  buildMatchInBreak,
+  buildRunningMatch,
+  parseTimeMs,
+} from '../../test/liveMatchBuilders'
 import { getBreak, getBreakClock, getNextKickoffSide, getNextSteps } from './breaks'
 import { endPeriod, startNextPeriod } from './phases'
 
@@ -21,9 +26,9 @@ describe('getNextSteps with a level score', () => {
 test('offers only Finish when a side leads at full time', () => {
   const firstHalf = endPeriod(
     addEvent(buildRunningMatch(), '5:00', { type: 'goal' }),
-    toMs('45:00'),
+    parseTimeMs('45:00'),
   )
-  const match = endPeriod(startNextPeriod(firstHalf, toMs('60:00')), toMs('105:00'))
+  const match = endPeriod(startNextPeriod(firstHalf, parseTimeMs('60:00')), parseTimeMs('105:00'))
   expect(getNextSteps(match)).toEqual(['finish'])
 })
 
@@ -40,7 +45,7 @@ test.each([
 })
 
 test('counts a break down', () => {
-  expect(getBreakClock(buildMatchInBreak(1), toMs('48:00'))).toEqual({
+  expect(getBreakClock(buildMatchInBreak(1), parseTimeMs('48:00'))).toEqual({
     displaySec: 720,
     isOverrun: false,
     ringFraction: 0.2,
@@ -48,7 +53,7 @@ test('counts a break down', () => {
 })
 
 test('counts up when a break overruns', () => {
-  expect(getBreakClock(buildMatchInBreak(1), toMs('60:30'))).toEqual({
+  expect(getBreakClock(buildMatchInBreak(1), parseTimeMs('60:30'))).toEqual({
     displaySec: 30,
     isOverrun: true,
     ringFraction: 1,

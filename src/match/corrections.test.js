@@ -3,7 +3,7 @@ import {
   addPause,
   buildMatchInBreak,
   buildRunningMatch,
-  toMs,
+  parseTimeMs,
 } from '../../test/liveMatchBuilders'
 import { getClocks } from './clocks'
 import { getKickoffShiftRange, reopenPeriod, shiftKickoff, shortenLastPause } from './corrections'
@@ -11,14 +11,21 @@ import { pausePlay, startNextPeriod } from './phases'
 
 describe('shortenLastPause', () => {
   test('resumes from an open pause and returns the excess to the main clock', () => {
-    const match = shortenLastPause(pausePlay(buildRunningMatch(), toMs('10:00')), 30, toMs('20:00'))
+    const match = shortenLastPause(
+      pausePlay(buildRunningMatch(), parseTimeMs('10:00')),
+      30,
+      parseTimeMs('20:00'),
+    )
     expect(match.state).toBe('running')
-    expect(getClocks(match, toMs('20:00'))).toMatchObject({ mainClockSec: 1170, stoppageSec: 30 })
+    expect(getClocks(match, parseTimeMs('20:00'))).toMatchObject({
+      mainClockSec: 1170,
+      stoppageSec: 30,
+    })
   })
 
   test('changes only the most recent pause', () => {
     const match = addPause(addPause(buildRunningMatch(), '1:00', '2:00'), '5:00', '9:00')
-    expect(shortenLastPause(match, 10, toMs('10:00')).periods[0].pauses).toEqual([
+    expect(shortenLastPause(match, 10, parseTimeMs('10:00')).periods[0].pauses).toEqual([
       { startSec: 60, endSec: 120 },
       { startSec: 300, endSec: 310 },
     ])
@@ -26,7 +33,7 @@ describe('shortenLastPause', () => {
 
   test('refuses to lengthen a pause', () => {
     const match = addPause(buildRunningMatch(), '1:00', '2:00')
-    expect(shortenLastPause(match, 61, toMs('10:00'))).toBe(match)
+    expect(shortenLastPause(match, 61, parseTimeMs('10:00'))).toBe(match)
   })
 })
 
@@ -35,19 +42,19 @@ describe('shiftKickoff', () => {
     addEvent(addPause(buildRunningMatch(), '1:00', '1:30'), '2:00', { type: 'goal' })
 
   test('adds a late start to the elapsed time', () => {
-    const match = shiftKickoff(buildEventfulMatch(), 90, toMs('5:00'))
-    expect(getClocks(match, toMs('5:00')).elapsedSec).toBe(390)
+    const match = shiftKickoff(buildEventfulMatch(), 90, parseTimeMs('5:00'))
+    expect(getClocks(match, parseTimeMs('5:00')).elapsedSec).toBe(390)
   })
 
   test("moves the period's events and pauses", () => {
-    expect(shiftKickoff(buildEventfulMatch(), 90, toMs('5:00'))).toMatchObject({
+    expect(shiftKickoff(buildEventfulMatch(), 90, parseTimeMs('5:00'))).toMatchObject({
       events: [{ clockSec: 210 }],
       periods: [{ pauses: [{ startSec: 150, endSec: 180 }] }],
     })
   })
 
   test('moves what precedes a later kickoff to its first second', () => {
-    expect(shiftKickoff(buildEventfulMatch(), -180, toMs('5:00'))).toMatchObject({
+    expect(shiftKickoff(buildEventfulMatch(), -180, parseTimeMs('5:00'))).toMatchObject({
       events: [{ clockSec: 0 }],
       periods: [{ pauses: [{ startSec: 0, endSec: 0 }] }],
     })
@@ -55,25 +62,32 @@ describe('shiftKickoff', () => {
 
   test('leaves the events of an earlier period', () => {
     const halfTime = addEvent(buildMatchInBreak(1), '50:00', { type: 'yellow' })
-    const match = shiftKickoff(startNextPeriod(halfTime, toMs('60:00')), 60, toMs('61:00'))
+    const match = shiftKickoff(
+      startNextPeriod(halfTime, parseTimeMs('60:00')),
+      60,
+      parseTimeMs('61:00'),
+    )
     expect(match.events[0].clockSec).toBe(2700)
   })
 
   test('keeps the kickoff between the end of the previous period and now', () => {
-    const match = startNextPeriod(buildMatchInBreak(1), toMs('60:00'))
-    expect(getKickoffShiftRange(match, toMs('61:00'))).toEqual({ minSec: -60, maxSec: 900 })
+    const match = startNextPeriod(buildMatchInBreak(1), parseTimeMs('60:00'))
+    expect(getKickoffShiftRange(match, parseTimeMs('61:00'))).toEqual({ minSec: -60, maxSec: 900 })
   })
 
   test('refuses a kickoff in the future', () => {
     const match = buildRunningMatch()
-    expect(shiftKickoff(match, -61, toMs('1:00'))).toBe(match)
+    expect(shiftKickoff(match, -61, parseTimeMs('1:00'))).toBe(match)
   })
 })
 
 describe('reopenPeriod', () => {
   test('counts the interval as running time', () => {
     const match = reopenPeriod(buildMatchInBreak(1))
-    expect(getClocks(match, toMs('46:00'))).toMatchObject({ mainClockSec: 2760, stoppageSec: 0 })
+    expect(getClocks(match, parseTimeMs('46:00'))).toMatchObject({
+      mainClockSec: 2760,
+      stoppageSec: 0,
+    })
   })
 
   test("moves the break's events into play", () => {

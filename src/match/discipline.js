@@ -22,7 +22,7 @@ function isCautionType({ type }, preset) {
 }
 
 /** A yellow card and a sin bin, in either order, are one caution if they are 60 s apart at most. */
-function completesCaution(event, caution) {
+function isSameCaution(event, caution) {
   const [firstEvent] = caution
   return (
     caution.length === 1 &&
@@ -44,7 +44,7 @@ function resolveDiscipline(events, preset) {
     const cautions = cautionsByKey.get(key) ?? []
     cautionsByKey.set(key, cautions)
     const lastCaution = cautions[cautions.length - 1]
-    if (lastCaution && completesCaution(event, lastCaution)) {
+    if (lastCaution && isSameCaution(event, lastCaution)) {
       lastCaution.push(event)
       return false
     }

@@ -3,7 +3,7 @@ import {
   buildMatchInBreak,
   buildMatchInShootout,
   buildRunningMatch,
-  toMs,
+  parseTimeMs,
 } from '../../test/liveMatchBuilders'
 import {
   getAvailableEventTypes,
@@ -85,14 +85,14 @@ describe('undo and redo', () => {
 
 describe('getCrownUndoableEvent', () => {
   test('returns an event entered 2 minutes ago', () => {
-    expect(getCrownUndoableEvent(buildTwoGoalMatch(), toMs('4:00')).id).toBe('event-2')
+    expect(getCrownUndoableEvent(buildTwoGoalMatch(), parseTimeMs('4:00')).id).toBe('event-2')
   })
 
   test('returns null after 2 minutes', () => {
-    expect(getCrownUndoableEvent(buildTwoGoalMatch(), toMs('4:01'))).toBeNull()
+    expect(getCrownUndoableEvent(buildTwoGoalMatch(), parseTimeMs('4:01'))).toBeNull()
   })
 
   test('does not reach the event before the one undone', () => {
-    expect(getCrownUndoableEvent(undoEvent(buildTwoGoalMatch()), toMs('2:10'))).toBeNull()
+    expect(getCrownUndoableEvent(undoEvent(buildTwoGoalMatch()), parseTimeMs('2:10'))).toBeNull()
   })
 })

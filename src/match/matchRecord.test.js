@@ -1,4 +1,4 @@
-import { addEvent, addPause, buildRunningMatch, toMs } from '../../test/liveMatchBuilders'
+import { addEvent, addPause, buildRunningMatch, parseTimeMs } from '../../test/liveMatchBuilders'
 import { matchSchema } from '../schemas'
 import { createMatchRecord } from './matchRecord'
 import { endPeriod, finishMatch, startNextPeriod } from './phases'
@@ -6,8 +6,10 @@ import { endPeriod, finishMatch, startNextPeriod } from './phases'
 function buildRecord() {
   let match = addPause(buildRunningMatch(), '10:00', '11:10')
   match = addEvent(match, '20:00', { type: 'goal', side: 'away' })
-  match = startNextPeriod(endPeriod(match, toMs('47:26')), toMs('62:00'))
-  return createMatchRecord(finishMatch(endPeriod(match, toMs('107:00')), toMs('108:00')))
+  match = startNextPeriod(endPeriod(match, parseTimeMs('47:26')), parseTimeMs('62:00'))
+  return createMatchRecord(
+    finishMatch(endPeriod(match, parseTimeMs('107:00')), parseTimeMs('108:00')),
+  )
 }
 
 test('satisfies matchSchema', () => {

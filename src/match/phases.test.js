@@ -4,7 +4,7 @@ import {
   buildMatchInBreak,
   buildMatchInShootout,
   buildRunningMatch,
-  toMs,
+  parseTimeMs,
 } from '../../test/liveMatchBuilders'
 import { getClocks } from './clocks'
 import { applySubscription } from './liveMatch'
@@ -20,18 +20,21 @@ import {
 } from './phases'
 
 test('closes an open pause when the period ends', () => {
-  const match = endPeriod(pausePlay(buildRunningMatch(), toMs('45:00')), toMs('45:30'))
+  const match = endPeriod(
+    pausePlay(buildRunningMatch(), parseTimeMs('45:00')),
+    parseTimeMs('45:30'),
+  )
   expect(match.periods[0].pauses).toEqual([{ startSec: 2700, endSec: 2730 }])
 })
 
 test('refuses a third period of extra time', () => {
   const match = buildMatchInBreak(4)
-  expect(startNextPeriod(match, toMs('240:00'))).toBe(match)
+  expect(startNextPeriod(match, parseTimeMs('240:00'))).toBe(match)
 })
 
 test('refuses to finish at half-time', () => {
   const match = buildMatchInBreak(1)
-  expect(finishMatch(match, toMs('46:00'))).toBe(match)
+  expect(finishMatch(match, parseTimeMs('46:00'))).toBe(match)
 })
 
 test('refuses a shoot-out for a free user', () => {
@@ -46,7 +49,7 @@ test('returns to the break from a shoot-out without kicks', () => {
 describe('adjustAddedTime', () => {
   test('keeps the adjustment when stoppages continue', () => {
     const match = addPause(adjustAddedTime(buildRunningMatch(), 2, 0), '10:00', '10:30')
-    expect(getClocks(match, toMs('45:00')).addedMin).toBe(3)
+    expect(getClocks(match, parseTimeMs('45:00')).addedMin).toBe(3)
   })
 
   test('refuses a negative added time', () => {
@@ -59,11 +62,15 @@ describe('a card after the last period of a level match', () => {
   const buildCardedMatch = () => addEvent(buildMatchInBreak(2), '106:00', { type: 'yellow' })
 
   test('belongs to the break when extra time follows', () => {
-    expect(startNextPeriod(buildCardedMatch(), toMs('107:00')).events[0].matchPhase).toBe('break')
+    expect(startNextPeriod(buildCardedMatch(), parseTimeMs('107:00')).events[0].matchPhase).toBe(
+      'break',
+    )
   })
 
   test('belongs to full time when the match finishes', () => {
-    expect(finishMatch(buildCardedMatch(), toMs('107:00')).events[0].matchPhase).toBe('fullTime')
+    expect(finishMatch(buildCardedMatch(), parseTimeMs('107:00')).events[0].matchPhase).toBe(
+      'fullTime',
+    )
   })
 })
 
@@ -72,12 +79,12 @@ describe('a subscription bought during the match', () => {
     applySubscription(buildMatchInBreak(2, { isScoreRecorded: false }), true)
 
   test('leaves the score unrecorded when nothing was entered', () => {
-    expect(finishMatch(buildUnlockedMatch(), toMs('107:00')).isScoreRecorded).toBe(false)
+    expect(finishMatch(buildUnlockedMatch(), parseTimeMs('107:00')).isScoreRecorded).toBe(false)
   })
 
   test('records the score once an event was entered', () => {
     const match = addEvent(buildUnlockedMatch(), '106:00', { type: 'yellow' })
-    expect(finishMatch(match, toMs('107:00')).isScoreRecorded).toBe(true)
+    expect(finishMatch(match, parseTimeMs('107:00')).isScoreRecorded).toBe(true)
   })
 })
 
@@ -86,7 +93,7 @@ test.each([
   ['break', () => buildMatchInBreak(1), '50:00', { periodIndex: 0, clockSec: 2700 }],
   ['shootout', buildMatchInShootout, '110:00', { periodIndex: 1, clockSec: 2700 }],
 ])('keeps the time of an abandonment in the phase %s', (matchPhase, buildMatch, time, expected) => {
-  expect(abandonMatch(buildMatch(), toMs(time))).toMatchObject({
+  expect(abandonMatch(buildMatch(), parseTimeMs(time))).toMatchObject({
     state: 'finished',
     abandonment: { ...expected, matchPhase },
   })

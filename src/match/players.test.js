@@ -3,7 +3,7 @@ import {
   addPause,
   buildMatchInBreak,
   buildRunningMatch,
-  toMs,
+  parseTimeMs,
 } from '../../test/liveMatchBuilders'
 import { endPeriod, pausePlay, startNextPeriod, startShootout } from './phases'
 import { getActiveSinBins, getPlayerStatuses, getTeamStatuses } from './players'
@@ -12,8 +12,8 @@ const SIN_BIN = { type: 'sinBin', playerNumber: 7 }
 const YELLOW = { type: 'yellow', playerNumber: 7 }
 
 const getRemainingSecs = (match, time) =>
-  getActiveSinBins(match, toMs(time)).map(({ remainingSec }) => remainingSec)
-const getHomeStatus = (match, time) => getTeamStatuses(match, toMs(time)).home
+  getActiveSinBins(match, parseTimeMs(time)).map(({ remainingSec }) => remainingSec)
+const getHomeStatus = (match, time) => getTeamStatuses(match, parseTimeMs(time)).home
 
 describe('getActiveSinBins', () => {
   test('does not count a pause', () => {
@@ -22,13 +22,18 @@ describe('getActiveSinBins', () => {
   })
 
   test('starts a sin bin given during a pause when play resumes', () => {
-    const match = addEvent(pausePlay(buildRunningMatch(), toMs('5:00')), '5:30', SIN_BIN)
+    const match = addEvent(pausePlay(buildRunningMatch(), parseTimeMs('5:00')), '5:30', SIN_BIN)
     expect(getRemainingSecs(match, '7:00')).toEqual([600])
   })
 
   test('carries the remainder over half-time', () => {
-    const halfTime = endPeriod(addEvent(buildRunningMatch(), '41:00', SIN_BIN), toMs('45:00'))
-    expect(getRemainingSecs(startNextPeriod(halfTime, toMs('60:00')), '61:00')).toEqual([300])
+    const halfTime = endPeriod(
+      addEvent(buildRunningMatch(), '41:00', SIN_BIN),
+      parseTimeMs('45:00'),
+    )
+    expect(getRemainingSecs(startNextPeriod(halfTime, parseTimeMs('60:00')), '61:00')).toEqual([
+      300,
+    ])
   })
 
   test('ends after sinBinMin of running time', () => {

@@ -3,7 +3,7 @@ import * as z from 'zod/mini'
 
 import { createReplayScript, replayScriptSchema } from '../replay'
 import { dateTimeSchema, idSchema } from '../schemas'
-import { deleteLeftover, parseVersioned, serializeVersioned, withReadTimeout } from '../storage'
+import { tryDeleteFile, parseVersioned, serializeVersioned, applyReadTimeout } from '../storage'
 
 const REPLAY_DIRECTORY = 'replays'
 const REPLAY_LIFETIME_MS = 24 * 60 * 60 * 1000
@@ -52,7 +52,7 @@ export function createReplay(match) {
     try {
       await files.writeText(path, serializeVersioned(script, FILE_FORMAT))
     } catch {
-      await deleteLeftover(files, path)
+      await tryDeleteFile(files, path)
       return { status: 'failed' }
     }
     const nowMs = clock.getWallMs()
@@ -73,7 +73,7 @@ export function openReplay(match) {
     if (!replay) return dispatch(createReplay(match))
     if (isExpired(replay, clock)) return { status: 'expired' }
 
-    const script = await withReadTimeout(files.readText(getReplayPath(match.id)))
+    const script = await applyReadTimeout(files.readText(getReplayPath(match.id)))
       .then((text) => parseVersioned(text, FILE_FORMAT))
       .catch(() => null)
     if (!script) return { status: 'unreadable' }
@@ -87,7 +87,7 @@ export function deleteReplay(matchId) {
   return async (dispatch, getState, { files }) => {
     if (!selectReplayByMatchId(getState(), matchId)) return
     dispatch(removeReplay(matchId))
-    await deleteLeftover(files, getReplayPath(matchId))
+    await tryDeleteFile(files, getReplayPath(matchId))
   }
 }
 
@@ -100,7 +100,7 @@ export function deleteExpiredReplays() {
       .filter((replay) => !isExpired(replay, clock))
       .map(({ matchId }) => getReplayPath(matchId))
     for (const path of names.map((name) => `${REPLAY_DIRECTORY}/${name}`)) {
-      if (!currentPaths.includes(path)) await deleteLeftover(files, path)
+      if (!currentPaths.includes(path)) await tryDeleteFile(files, path)
     }
   }
 }

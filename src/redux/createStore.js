@@ -43,8 +43,8 @@ function scheduleIndexCompletion() {
   return (dispatch, getState) => {
     if (selectAreAllYearsLoaded(getState())) return () => {}
     // The matches slice records a failure, and the list shows it.
-    const complete = () => dispatch(completeMatchIndex()).catch(() => {})
-    const timer = setTimeout(complete, INDEX_COMPLETION_DELAY_MS)
+    const completeIndex = () => dispatch(completeMatchIndex()).catch(() => {})
+    const timer = setTimeout(completeIndex, INDEX_COMPLETION_DELAY_MS)
     return () => clearTimeout(timer)
   }
 }

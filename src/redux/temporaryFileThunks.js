@@ -1,10 +1,10 @@
-import { deleteLeftover } from '../storage'
+import { tryDeleteFile } from '../storage'
 
 /** Deletes the files in `directory` of the cache. Never rejects: the next launch tries again. */
 export function deleteTemporaryFiles(directory) {
   return async (_dispatch, _getState, { temporaryFiles }) => {
     for (const name of await temporaryFiles.listFiles(directory).catch(() => [])) {
-      await deleteLeftover(temporaryFiles, `${directory}/${name}`)
+      await tryDeleteFile(temporaryFiles, `${directory}/${name}`)
     }
   }
 }

@@ -43,13 +43,13 @@ const TRAILING_PUNCTUATION = /(?<=[^\s,;:#([/=|\-–—])[\s,;:#([/=|\-–—]+$
 const TRAILING_DOTS = / ?\.{2,}$|(?<=\p{Ll}{2})\.$/u
 
 /** Converts Arabic-Indic and full-width digits, whose zeros are code points divisible by 16. */
-export function toAsciiDigits(text) {
+export function normalizeDigits(text) {
   return text.replace(NON_ASCII_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
 }
 
 /** Returns line with ASCII digits, spaces and delimiters, and without emoji or chat markup. */
 export function normalizeLine(line) {
-  return toAsciiDigits(line)
+  return normalizeDigits(line)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/🔟/gu, '10')
     .replace(EMOJI_MODIFIERS, '')
@@ -62,7 +62,7 @@ export function normalizeLine(line) {
     .replace(CHAT_MESSAGE_PREFIX, '')
 }
 
-export function hasLetter(text) {
+function hasLetter(text) {
   return /\p{L}/u.test(text)
 }
 
@@ -110,10 +110,10 @@ function trimPunctuation(text) {
 
 function removeRoleParts(text) {
   // split() returns each separator before the part that it introduces.
-  const pieces = text.split(PART_SEPARATOR)
-  return pieces
-    .map((piece, index) =>
-      index % 2 === 1 || isStandaloneRole(piece) ? '' : (pieces[index - 1] ?? '') + piece,
+  const segments = text.split(PART_SEPARATOR)
+  return segments
+    .map((segment, index) =>
+      index % 2 === 1 || isStandaloneRole(segment) ? '' : (segments[index - 1] ?? '') + segment,
     )
     .join('')
 }

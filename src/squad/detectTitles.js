@@ -9,7 +9,7 @@ import { getLookupKey, splitWords } from './words'
 const MIN_SENTENCE_WORD_COUNT = 3
 const NOTE_SEPARATOR = /[(,]| [-–—] /
 
-export function startsInLowerCase(text) {
+export function hasLowerCaseInitial(text) {
   return /^\p{Ll}/u.test(text)
 }
 
@@ -17,7 +17,7 @@ export function startsInLowerCase(text) {
 export function isNameLikeTitle(name) {
   const words = splitWords(name).filter((word) => word.length > 1)
   return (
-    !startsInLowerCase(name) &&
+    !hasLowerCaseInitial(name) &&
     !name.includes(':') &&
     words.length > 0 &&
     words.every((word) => NAME_LIKE_TITLE_WORDS.has(word))
@@ -42,9 +42,9 @@ export function isTitle(name, isNumberFirst) {
 export function isSentence(name, isNumberFirst) {
   const words = name.split(NOTE_SEPARATOR)[0].trim().split(' ')
   const lowerCaseCount = words.filter(
-    (word) => startsInLowerCase(word) && !NAME_PARTICLES.has(getLookupKey(word)),
+    (word) => hasLowerCaseInitial(word) && !NAME_PARTICLES.has(getLookupKey(word)),
   ).length
   // A phone's keyboard capitalizes only the first word of "7 Kim min jae".
-  const minLowerCaseCount = isNumberFirst && !startsInLowerCase(name) ? 3 : 2
+  const minLowerCaseCount = isNumberFirst && !hasLowerCaseInitial(name) ? 3 : 2
   return words.length >= MIN_SENTENCE_WORD_COUNT && lowerCaseCount >= minLowerCaseCount
 }

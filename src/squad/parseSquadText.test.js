@@ -273,7 +273,7 @@ describe('any text', () => {
       fc.property(anyText, (text) => {
         expect(parseSquadText(text).players.filter((player) => !isValid(player))).toEqual([])
       }),
-      { numRuns: 500 },
+      { seed: 1, numRuns: 500 },
     )
   })
 
@@ -284,7 +284,7 @@ describe('any text', () => {
         const line = `${unit.repeat(2000).slice(0, 1999)}\n`
         expect(parseSquadText(line.repeat(17)).players.length).toBeLessThanOrEqual(99)
       }),
-      { numRuns: 15 },
+      { seed: 1, numRuns: 15 },
     )
   })
 })

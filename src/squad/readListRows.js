@@ -1,6 +1,6 @@
 import { hasContent } from './cleanText'
 import { isMajority, isRowIndexSequence, isShirtNumber } from './columnValues'
-import { isNameLikeTitle, isSentence, isTitle, startsInLowerCase } from './detectTitles'
+import { hasLowerCaseInitial, isNameLikeTitle, isSentence, isTitle } from './detectTitles'
 import { findNameCells } from './findNameCells'
 import { readCellTokens, readTokens } from './readTokens'
 
@@ -15,7 +15,7 @@ const isNumberToken = (token) => token?.number !== undefined
 const getNames = (tokens) => tokens.flatMap(({ name }) => name ?? [])
 
 function isInlinePlayer({ number, name }) {
-  return number !== undefined && name !== undefined && !startsInLowerCase(name) && !isTitle(name)
+  return number !== undefined && name !== undefined && !hasLowerCaseInitial(name) && !isTitle(name)
 }
 
 /** Returns the players of a line such as "1 Ana, 7 Sam", or null for any other line. */
@@ -113,7 +113,8 @@ function detectLayout(tokenizedRows) {
   const tokenRows = tokenizedRows.map(({ tokens }) => tokens)
   const numberedRows = tokenRows.filter((tokens) => tokens.some(isNumberToken))
   const playerRows = numberedRows.filter((tokens) => !getNames(tokens).some(isNameLikeTitle))
-  const hasLowerCaseWord = (tokens) => getNames(tokens).join(' ').split(' ').some(startsInLowerCase)
+  const hasLowerCaseWord = (tokens) =>
+    getNames(tokens).join(' ').split(' ').some(hasLowerCaseInitial)
   return {
     hasRowIndexes: hasRowIndexes(tokenRows),
     nameCells: findNameCells(

@@ -1,6 +1,7 @@
 import { createKeySet } from './words'
 
-// The lists cover the app's 15 languages. A hyphen joins the words of one entry.
+// The lists are model-written and cover the app's 15 languages. A hyphen joins the words of one
+// entry.
 
 /** Header words that mean a shirt number and nothing else. */
 export const SHIRT_WORDS = createKeySet(`

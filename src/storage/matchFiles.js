@@ -1,7 +1,7 @@
 import { matchSchema } from '../schemas'
 import { decodeWorkout, isValidEncodedWorkout } from '../workout'
-import { isDataError, withReadTimeout } from './persistence'
-import { createVersionedFiles, deleteLeftover } from './versionedFiles'
+import { isDataError, applyReadTimeout } from './persistence'
+import { createVersionedFiles, tryDeleteFile } from './versionedFiles'
 
 const RECORD_DIRECTORY = 'matches/records'
 const WORKOUT_DIRECTORY = 'matches/workouts'
@@ -44,7 +44,7 @@ export function createMatchFiles({ files, clock }) {
       await quarantineRecord(newer)
       return older.revision
     }
-    await deleteLeftover(files, records.getPath(older))
+    await tryDeleteFile(files, records.getPath(older))
     return newer.revision
   }
 
@@ -68,16 +68,16 @@ export function createMatchFiles({ files, clock }) {
 
     /** Lists the directories and completes interrupted edits and deletions. */
     async scan() {
-      tombstoneIds = new Set(await withReadTimeout(files.listFiles(TOMBSTONE_DIRECTORY)))
+      tombstoneIds = new Set(await applyReadTimeout(files.listFiles(TOMBSTONE_DIRECTORY)))
       workoutIds = new Set()
       revisions = new Map()
       for (const entry of await workouts.scan()) {
-        if (tombstoneIds.has(entry.id)) await deleteLeftover(files, workouts.getPath(entry))
+        if (tombstoneIds.has(entry.id)) await tryDeleteFile(files, workouts.getPath(entry))
         else workoutIds.add(entry.id)
       }
       for (const entry of await records.scan()) {
         const { id, revision } = entry
-        if (tombstoneIds.has(id)) await deleteLeftover(files, records.getPath(entry))
+        if (tombstoneIds.has(id)) await tryDeleteFile(files, records.getPath(entry))
         else if (!revisions.has(id)) revisions.set(id, revision)
         else revisions.set(id, await resolveRevisions(id, revisions.get(id), revision))
       }
@@ -112,14 +112,14 @@ export function createMatchFiles({ files, clock }) {
       }
       revisions.set(id, revision)
       if (previousEntry.revision !== undefined) {
-        await deleteLeftover(files, records.getPath(previousEntry))
+        await tryDeleteFile(files, records.getPath(previousEntry))
       }
     },
 
     async deleteMatch(id) {
       await writeTombstone(id)
-      if (workoutIds.delete(id)) await deleteLeftover(files, workouts.getPath({ id }))
-      if (revisions.has(id)) await deleteLeftover(files, records.getPath(getEntry(id)))
+      if (workoutIds.delete(id)) await tryDeleteFile(files, workouts.getPath({ id }))
+      if (revisions.has(id)) await tryDeleteFile(files, records.getPath(getEntry(id)))
       revisions.delete(id)
     },
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini'
 
 import { countSchema, dateTimeSchema, idSchema } from '../schemas'
-import { isDataError, readRow, withReadTimeout, writeRow } from './persistence'
+import { isDataError, readRow, applyReadTimeout, writeRow } from './persistence'
 import { sortYears } from './summaryYears'
 
 const KEY_PREFIX = 'summaries:'
@@ -46,7 +46,7 @@ export function createSummaryRows(keyValueStorage) {
   return {
     /** Resolves to the stored years, newest first. */
     async listYears() {
-      const keys = await withReadTimeout(keyValueStorage.getAllKeys())
+      const keys = await applyReadTimeout(keyValueStorage.getAllKeys())
       const yearKeys = keys.filter((key) => key.startsWith(KEY_PREFIX))
       return sortYears(yearKeys.map((key) => key.slice(KEY_PREFIX.length)))
     },

@@ -1,4 +1,4 @@
-import { parseVersioned, serializeVersioned, withReadTimeout } from './persistence'
+import { parseVersioned, serializeVersioned, applyReadTimeout } from './persistence'
 
 const FILE_NAME_PATTERN = /^([^.]+)\.(\d+)\.json$/
 const TEMPORARY_SUFFIX = '.tmp'
@@ -23,18 +23,17 @@ export function createVersionedFiles(files, directory, format = {}) {
     /** Resolves to the entries. Deletes what interrupted writes left, so no write may be running. */
     async scan() {
       const entries = []
-      for (const name of await withReadTimeout(files.listFiles(directory))) {
+      for (const name of await applyReadTimeout(files.listFiles(directory))) {
         const parts = FILE_NAME_PATTERN.exec(name)
         if (parts) entries.push({ id: parts[1], revision: Number(parts[2]) })
-        else if (name.endsWith(TEMPORARY_SUFFIX))
-          await deleteLeftover(files, `${directory}/${name}`)
+        else if (name.endsWith(TEMPORARY_SUFFIX)) await tryDeleteFile(files, `${directory}/${name}`)
       }
       return entries
     },
 
     /** Resolves to the data. Rejects with code 'damaged' or 'newer' when the content is unusable. */
     async read(entry) {
-      return parseVersioned(await withReadTimeout(files.readText(getPath(entry))), format)
+      return parseVersioned(await applyReadTimeout(files.readText(getPath(entry))), format)
     },
 
     /** A move onto an existing file is not atomic, so changed data needs a new revision. */
@@ -45,7 +44,7 @@ export function createVersionedFiles(files, directory, format = {}) {
         await files.writeText(temporaryPath, serializeVersioned(data, format))
         await files.moveFile(temporaryPath, path)
       } catch (error) {
-        await deleteLeftover(files, temporaryPath)
+        await tryDeleteFile(files, temporaryPath)
         throw error
       }
     },
@@ -55,6 +54,6 @@ export function createVersionedFiles(files, directory, format = {}) {
 }
 
 /** Deletes a file that nothing reads. A failure is ignored, because the next scan tries again. */
-export function deleteLeftover(files, path) {
+export function tryDeleteFile(files, path) {
   return files.deleteFile(path).catch(() => {})
 }

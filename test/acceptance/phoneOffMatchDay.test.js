@@ -38,7 +38,7 @@ async function playThreeMatchesWithPhoneOff() {
     expiresAt,
   })
   await advanceTime()
-  await phone.kill()
+  await phone.killProcess()
   connection.setConnected(false)
 
   for (const name of ['First', 'Second', 'Third']) await playMatch(watch, name)

@@ -79,9 +79,9 @@ test('1,000 random short taps never pause or end a period', async () => {
 test('the displayed seconds never skip or repeat over a half, although timers fire late', async () => {
   const { environment } = await renderWatchAlone()
   const { scheduleTimeout } = environment.clock
-  const latenessesMs = fc.sample(fc.nat(400), { seed: SEED, numRuns: HALF_SEC })
+  const extraDelaysMs = fc.sample(fc.nat(400), { seed: SEED, numRuns: HALF_SEC })
   environment.clock.scheduleTimeout = (callback, delayMs) =>
-    scheduleTimeout(callback, delayMs + latenessesMs.pop())
+    scheduleTimeout(callback, delayMs + extraDelaysMs.pop())
   const mainClock = getWatchElement('main-clock')
   const displayedTexts = []
 

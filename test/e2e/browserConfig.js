@@ -15,7 +15,7 @@ function findChromium() {
   return executablePath
 }
 
-export const launchOptions = { executablePath: findChromium(), args: ['--disable-quic'] }
+const launchOptions = { executablePath: findChromium(), args: ['--disable-quic'] }
 
 /** Starts `npm run dev`, unless PREVIEW_URL names a preview that is already running. */
 export const browserConfig = {

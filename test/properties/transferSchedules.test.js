@@ -122,7 +122,7 @@ function createScheduleRunner(stores) {
 }
 
 /** Restarts only an app whose writes fail, because a launch would hide a failure to converge. */
-async function recover({ phone, watch, connection }) {
+async function clearAllFaults({ phone, watch, connection }) {
   for (const app of [phone, watch]) {
     if (app.faults.remainingWriteCount === 0) await app.restart()
     app.faults.remainingWriteCount = Infinity
@@ -174,7 +174,7 @@ async function checkSchedule(schedule) {
     await runner.steps[step.name](step)
     await advanceTime()
   }
-  await recover(stores)
+  await clearAllFaults(stores)
 
   await expectMatchesDelivered(stores, runner)
   expectConverged(stores, runner)

@@ -29,7 +29,7 @@ export function createDevice(fakes, createServices, createStore) {
   }
 
   /** Ends the process: whatever it has not yet written is lost. */
-  async function kill() {
+  async function killProcess() {
     faults.remainingWriteCount = 0
     app.stop()
     await advanceTime()
@@ -37,7 +37,7 @@ export function createDevice(fakes, createServices, createStore) {
   }
 
   async function uninstall() {
-    await kill()
+    await killProcess()
     fakes.files.entries.clear()
     fakes.keyValueStorage.entries.clear()
   }
@@ -47,9 +47,9 @@ export function createDevice(fakes, createServices, createStore) {
     files: fakes.files,
     keyValueStorage: fakes.keyValueStorage,
     launch,
-    kill,
+    killProcess,
     uninstall,
-    restart: () => kill().then(launch),
+    restart: () => killProcess().then(launch),
     reinstall: () => uninstall().then(launch),
     retryLoad: () => app.start(),
     select: (selector, ...parameters) => selector(app.store.getState(), ...parameters),

@@ -107,7 +107,7 @@ export function createEventFormSchema(match, event, t) {
     }
   }
 
-  function toEventFields({ phase, minute, playerName, playerInName, ...fields }) {
+  function createEventFields({ phase, minute, playerName, playerInName, ...fields }) {
     return {
       ...fields,
       ...getEventTime({ phase, minute }, match, event),
@@ -118,7 +118,7 @@ export function createEventFormSchema(match, event, t) {
 
   return z.pipe(
     z.pipe(z.transform(resetHiddenValues), fieldsSchema.check(z.superRefine(checkRelatedFields))),
-    z.transform(toEventFields),
+    z.transform(createEventFields),
   )
 }
 

@@ -7,7 +7,7 @@ import { PLANS, PRODUCT_IDS } from './plans'
  * resolves to 'submitted' or 'cancelled'. Each rejection has the code 'offline' or 'refused'.
  */
 export function createBilling(store) {
-  function withErrorCodes(operation) {
+  function addErrorCodes(operation) {
     return (...parameters) =>
       operation(...parameters).catch((cause) => {
         const code = store.offlineCodes.includes(cause.code) ? 'offline' : 'refused'
@@ -46,11 +46,11 @@ export function createBilling(store) {
   }
 
   return {
-    getEntitlement: withErrorCodes(store.getEntitlement),
-    getPlans: withErrorCodes(getPlans),
-    purchase: withErrorCodes(purchase),
-    restore: withErrorCodes(store.restore),
-    openManagement: withErrorCodes(() => Linking.openURL(store.managementUrl)),
+    getEntitlement: addErrorCodes(store.getEntitlement),
+    getPlans: addErrorCodes(getPlans),
+    purchase: addErrorCodes(purchase),
+    restore: addErrorCodes(store.restore),
+    openManagement: addErrorCodes(() => Linking.openURL(store.managementUrl)),
     onChange,
   }
 }

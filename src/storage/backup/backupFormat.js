@@ -53,7 +53,7 @@ function checkHeader(line) {
 }
 
 // trim() also removes a byte order mark and the '\r' of a CRLF line ending.
-async function* numberLines(lines) {
+async function* addLineNumbers(lines) {
   let lineNumber = 0
   try {
     for await (const rawLine of lines) {
@@ -69,14 +69,14 @@ async function* numberLines(lines) {
 
 /** Yields the lines of a backup, each with its '\n', for an async iterable of records. */
 export async function* serializeBackup(records, createdAt) {
-  const toLine = (value) => `${JSON.stringify(value)}\n`
+  const serializeLine = (value) => `${JSON.stringify(value)}\n`
   let recordCount = 0
-  yield toLine({ format: FORMAT_NAME, version: FORMAT_VERSION, createdAt })
+  yield serializeLine({ format: FORMAT_NAME, version: FORMAT_VERSION, createdAt })
   for await (const record of records) {
     recordCount += 1
-    yield toLine(record)
+    yield serializeLine(record)
   }
-  yield toLine({ type: 'end', recordCount })
+  yield serializeLine({ type: 'end', recordCount })
 }
 
 /**
@@ -89,7 +89,7 @@ export async function* parseBackup(lines) {
   let recordCount = 0
   let invalidLineNumber = null
   let lastLineNumber = 1
-  for await (const { line, lineNumber } of numberLines(lines)) {
+  for await (const { line, lineNumber } of addLineNumbers(lines)) {
     lastLineNumber = lineNumber
     // An invalid line is the point of truncation only when nothing follows it.
     if (invalidLineNumber) throw createLineError('damaged', invalidLineNumber)

@@ -44,7 +44,7 @@ export function createPersistentStore({ services, persistedSlices, otherSlices =
     deserialize: false,
     storage: {
       getItem: async () => loadedState,
-      setItem: async (_key, rootState) => sliceStorage.stage(rootState),
+      setItem: async (_key, rootState) => sliceStorage.stageState(rootState),
     },
   }
 

@@ -14,7 +14,7 @@ function exceedsRowLimit(text) {
 }
 
 /** Settles as `promise` does, or rejects with code 'timeout' after READ_TIMEOUT_MS. */
-export function withReadTimeout(promise) {
+export function applyReadTimeout(promise) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(createCodedError('timeout', `Read took longer than ${READ_TIMEOUT_MS} ms`)),
@@ -26,7 +26,7 @@ export function withReadTimeout(promise) {
 
 /** Resolves to the data under `key`, or to undefined when the key is absent. */
 export async function readRow(keyValueStorage, key, format) {
-  const text = await withReadTimeout(keyValueStorage.getItem(key))
+  const text = await applyReadTimeout(keyValueStorage.getItem(key))
   return text === null ? undefined : parseVersioned(text, format)
 }
 

@@ -45,7 +45,7 @@ export function createSliceStorage(keyValueStorage, persistedSlices) {
       return stagedState
     },
 
-    stage(rootState) {
+    stageState(rootState) {
       stagedState = { ...rootState }
     },
 

@@ -11,14 +11,14 @@ function createRecognizer({ isEnabled = true } = {}) {
   recognizer.setEnabled(isEnabled)
 
   /** Sends each detent count and rests for restMs after it. */
-  function rotate(detentCounts, restMs = 50) {
+  function rotateCrown(detentCounts, restMs = 50) {
     for (const detentCount of detentCounts) {
       recognizer.addRotation(detentCount)
       jest.advanceTimersByTime(restMs)
     }
   }
 
-  return { recognizer, announced, committed, rotate }
+  return { recognizer, announced, committed, rotateCrown }
 }
 
 beforeEach(() => jest.useFakeTimers())
@@ -36,21 +36,21 @@ test.each([
   ['five reversals', [3, -3, 3, -3, 3, -3], ['cancelGoal']],
   ['back and up', [-3, 3], ['cancelUndo']],
 ])('commits %s', (_description, detentCounts, expected) => {
-  const { committed, rotate } = createRecognizer()
-  rotate(detentCounts)
+  const { committed, rotateCrown } = createRecognizer()
+  rotateCrown(detentCounts)
   jest.runAllTimers()
   expect(committed).toEqual(expected)
 })
 
 test('separates turns by 300 ms of rest', () => {
-  const { announced, rotate } = createRecognizer()
-  rotate([3, -3, -3, -3], 300)
+  const { announced, rotateCrown } = createRecognizer()
+  rotateCrown([3, -3, -3, -3], 300)
   expect(announced).toEqual(['togglePause', 'homeGoal', 'awayGoal', 'cancelGoal'])
 })
 
 test('does not add detents across a rest', () => {
-  const { announced, rotate } = createRecognizer()
-  rotate([2, 2], 300)
+  const { announced, rotateCrown } = createRecognizer()
+  rotateCrown([2, 2], 300)
   expect(announced).toEqual([])
 })
 
@@ -58,8 +58,8 @@ test.each([
   [[3], 1000],
   [[3, -3], 2000],
 ])('commits %j after %i ms of rest', (detentCounts, delayMs) => {
-  const { committed, rotate } = createRecognizer()
-  rotate(detentCounts, 0)
+  const { committed, rotateCrown } = createRecognizer()
+  rotateCrown(detentCounts, 0)
   jest.advanceTimersByTime(delayMs - 1)
   expect(committed).toHaveLength(0)
   jest.advanceTimersByTime(1)
@@ -67,31 +67,31 @@ test.each([
 })
 
 test('postpones the commit while the crown moves', () => {
-  const { committed, rotate } = createRecognizer()
-  rotate([3, 1, 1], 900)
+  const { committed, rotateCrown } = createRecognizer()
+  rotateCrown([3, 1, 1], 900)
   expect(committed).toEqual([])
 })
 
 test('ignores a rotation that began while it was disabled', () => {
-  const { recognizer, announced, rotate } = createRecognizer({ isEnabled: false })
-  rotate([1])
+  const { recognizer, announced, rotateCrown } = createRecognizer({ isEnabled: false })
+  rotateCrown([1])
   recognizer.setEnabled(true)
-  rotate([3, -3])
+  rotateCrown([3, -3])
   expect(announced).toEqual([])
 })
 
 test('accepts a turn once an ignored rotation has rested', () => {
-  const { recognizer, announced, rotate } = createRecognizer({ isEnabled: false })
-  rotate([1])
+  const { recognizer, announced, rotateCrown } = createRecognizer({ isEnabled: false })
+  rotateCrown([1])
   recognizer.setEnabled(true)
   jest.advanceTimersByTime(300)
-  rotate([3])
+  rotateCrown([3])
   expect(announced).toEqual(['togglePause'])
 })
 
 test('drops a pending gesture when it is disabled', () => {
-  const { recognizer, committed, rotate } = createRecognizer()
-  rotate([3])
+  const { recognizer, committed, rotateCrown } = createRecognizer()
+  rotateCrown([3])
   recognizer.setEnabled(false)
   jest.runAllTimers()
   expect(committed).toEqual([])

@@ -1,5 +1,5 @@
 import { createSerialQueue, isDataError } from '../../../src/storage/persistence'
-import { createVersionedFiles, deleteLeftover } from '../../../src/storage/versionedFiles'
+import { createVersionedFiles, tryDeleteFile } from '../../../src/storage/versionedFiles'
 
 const MAX_WORKOUT_READ_ATTEMPTS = 3
 
@@ -15,7 +15,7 @@ export function createQueueFiles(files) {
   const storedIds = new Set()
   const failedReadCounts = new Map()
 
-  const deleteWorkout = (id) => deleteLeftover(files, workoutFiles.getPath({ id }))
+  const deleteWorkout = (id) => tryDeleteFile(files, workoutFiles.getPath({ id }))
 
   /** Resolves to whether the file was moved. After an I/O error it stays, since a retry can succeed. */
   async function quarantineIfDamaged(id) {

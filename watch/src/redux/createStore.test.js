@@ -68,9 +68,9 @@ describe('queue', () => {
 
   test('applies an acknowledgement that arrived while the app was closed', async () => {
     const { phone, watch, connection } = await startStores()
-    await phone.kill()
+    await phone.killProcess()
     await watch.dispatch(finishMatch())
-    await watch.kill()
+    await watch.killProcess()
     await phone.launch()
     connection.setConnected(false)
     await watch.launch()

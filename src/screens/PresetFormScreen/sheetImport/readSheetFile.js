@@ -1,5 +1,5 @@
 import { MAX_SQUAD_TEXT_BYTES } from '../../../squad'
-import { deleteLeftover } from '../../../storage'
+import { tryDeleteFile } from '../../../storage'
 
 const SHEET_PATH = 'team-sheet.txt'
 
@@ -23,6 +23,6 @@ export async function readSheetFile(temporaryFiles, { uri, size }) {
     if (size > MAX_SQUAD_TEXT_BYTES) return null
     return await readLimitedText(temporaryFiles.readLines(temporaryFiles.getUri(SHEET_PATH)))
   } finally {
-    await deleteLeftover(temporaryFiles, SHEET_PATH)
+    await tryDeleteFile(temporaryFiles, SHEET_PATH)
   }
 }

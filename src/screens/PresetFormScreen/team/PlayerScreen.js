@@ -12,7 +12,7 @@ import {
 } from '../../../components'
 import { useI18n } from '../../../i18n'
 import { MAX_LENGTHS, RANGES } from '../../../schemas'
-import { getNextFreeNumber, toAsciiDigits } from '../../../squad'
+import { getNextFreeNumber, normalizeDigits } from '../../../squad'
 import { createIntegerFieldSchema } from '../presetDraft'
 import { useDraftField } from '../useDraftField'
 
@@ -20,7 +20,7 @@ function createPlayerSchema(otherPlayers, t) {
   const findHolder = (number) => otherPlayers.find((player) => player.number === number)
   return z.object({
     number: z.pipe(
-      z.transform((text) => Number(toAsciiDigits(text))),
+      z.transform((text) => Number(normalizeDigits(text))),
       createIntegerFieldSchema(RANGES.playerNumber, t('squad.player.numberRange')).check(
         z.refine((number) => !findHolder(number), {
           error: ({ input }) => t('squad.player.numberTaken', { name: findHolder(input).name }),
