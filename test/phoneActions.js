@@ -3,32 +3,41 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { advanceTime, renderApps } from './renderApps'
 
 /** Longer than a screen transition and than the delayed load of earlier years. */
-const SETTLE_MS = 1000
+const TRANSITION_MS = 1000
 
-async function fireAndSettle(element, eventName, ...eventArguments) {
+async function fireEventAndWait(element, eventName, ...eventArguments) {
   fireEvent(element, eventName, ...eventArguments)
-  await advanceTime(SETTLE_MS)
+  await advanceTime(TRANSITION_MS)
 }
 
 /** Launches the phone app alone. Takes the options of renderApps. */
 export async function launchPhone(options) {
   const apps = await renderApps({ devices: ['phone'], ...options })
-  await advanceTime(SETTLE_MS)
+  await advanceTime(TRANSITION_MS)
   return apps
 }
 
+export function tapElement(element) {
+  return fireEventAndWait(element, 'press')
+}
+
+/** Taps the topmost control with this label: a dialog or a pushed screen comes last. */
 export function tapLabel(label) {
-  return fireAndSettle(screen.getAllByLabelText(label).at(-1), 'press')
+  return tapElement(screen.getAllByLabelText(label).at(-1))
 }
 
 export function tapTestId(testId) {
-  return fireAndSettle(screen.getByTestId(testId), 'press')
+  return tapElement(screen.getByTestId(testId))
+}
+
+export function tapButton(name) {
+  return tapElement(screen.getByRole('button', { name }))
 }
 
 export function longPressTestId(testId) {
-  return fireAndSettle(screen.getByTestId(testId), 'longPress')
+  return fireEventAndWait(screen.getByTestId(testId), 'longPress')
 }
 
 export function typeText(label, text) {
-  return fireAndSettle(screen.getByLabelText(label), 'changeText', text)
+  return fireEventAndWait(screen.getByLabelText(label), 'changeText', text)
 }

@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { ScrollView } from 'react-native'
 
 import { buildPreset } from './matchBuilders'
-import { advanceTime, renderApps } from './renderApps'
-
-const TRANSITION_MS = 1000
+import { tapLabel, tapTestId } from './phoneActions'
+import { renderApps } from './renderApps'
 
 // The squad list follows its scroll view by native tag, which the preset's mock does not have.
 ScrollView.prototype.getScrollableNode.mockReturnValue(1)
@@ -22,38 +21,23 @@ export function buildPresetWithSquad(players) {
   return buildPreset({ squad })
 }
 
-export async function pressElement(element) {
-  fireEvent.press(element)
-  await advanceTime(TRANSITION_MS)
-}
-
-/** Presses the topmost control with this label: a dialog or a pushed screen comes last. */
-export function pressLabel(label) {
-  return pressElement(screen.getAllByLabelText(label).at(-1))
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text)
-  await advanceTime(0)
-}
-
 /** Renders the apps, as renderApps does, with the Presets tab open. */
 export async function openPresetList(options) {
   const apps = await renderApps({ devices: ['phone'], ...options })
-  await pressLabel('Presets')
+  await tapLabel('Presets')
   return apps
 }
 
 /** Renders the phone with the form of `preset` open. */
 export async function openPresetForm(preset = buildPreset()) {
   const apps = await openPresetList({ presets: [preset] })
-  await pressElement(screen.getByTestId('preset-card'))
+  await tapTestId('preset-card')
   return apps
 }
 
 export async function openHomeTeam(preset) {
   const apps = await openPresetForm(preset)
-  await pressLabel(/^Home team/)
+  await tapLabel(/^Home team/)
   return apps
 }
 

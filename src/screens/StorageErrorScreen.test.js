@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { buildMatch } from '../../test/matchBuilders'
+import { tapButton } from '../../test/phoneActions'
 import { advanceTime, renderApps } from '../../test/renderApps'
 
 function renderPhone(preparePhone) {
@@ -11,18 +12,13 @@ function renderPhone(preparePhone) {
 const renderWithCorruptPresets = () =>
   renderPhone(({ keyValueStorage }) => keyValueStorage.entries.set('slice:presets', '{"ver'))
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await advanceTime(0)
-}
-
 test('opens the matches on a retry after a failed read', async () => {
   const { environment } = await renderPhone(({ keyValueStorage }) => {
     keyValueStorage.faults.isReadFailing = true
   })
   expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen()
   environment.phone.keyValueStorage.faults.isReadFailing = false
-  await pressButton('Try again')
+  await tapButton('Try again')
   expect(screen.getByTestId('match-match-1')).toBeOnTheScreen()
 })
 
@@ -42,15 +38,15 @@ test('names the corrupt slice', async () => {
 
 test('opens the matches after continuing without a corrupt slice', async () => {
   await renderWithCorruptPresets()
-  await pressButton('Continue without them')
-  await pressButton('Continue')
+  await tapButton('Continue without them')
+  await tapButton('Continue')
   expect(screen.getByTestId('match-match-1')).toBeOnTheScreen()
 })
 
 test('asks for space when the corrupt slice cannot be copied', async () => {
   const { environment } = await renderWithCorruptPresets()
   environment.phone.files.faults.isDiskFull = true
-  await pressButton('Continue without them')
-  await pressButton('Continue')
+  await tapButton('Continue without them')
+  await tapButton('Continue')
   expect(screen.getByText(/Free up some space/)).toBeOnTheScreen()
 })

@@ -1,5 +1,6 @@
-import { act, fireEvent } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 
+import { tapLabel } from '../phoneActions'
 import { advanceTime, renderApps } from '../renderApps'
 import { queryWatchElement, startQuickMatch, tapWatch } from '../watchActions'
 
@@ -16,11 +17,6 @@ async function tapTeamPane() {
   await advanceTime(0)
 }
 
-async function pressPhoneLabel(phone, label) {
-  fireEvent.press(phone.getByLabelText(label))
-  await advanceTime(500)
-}
-
 describe('check 7: paywall', () => {
   test('a free user’s tap on a team pane opens no event screen', async () => {
     await startFreeMatch()
@@ -31,7 +27,7 @@ describe('check 7: paywall', () => {
   test('the phone shows a prompt that opens the paywall', async () => {
     const { phone } = await startFreeMatch()
     await tapTeamPane()
-    await pressPhoneLabel(phone, 'See plans')
+    await tapLabel('See plans')
     expect(phone.getByText('Leave the notebook at home')).toBeOnTheScreen()
   })
 
@@ -46,10 +42,10 @@ describe('check 7: paywall', () => {
   })
 
   test('a purchase unlocks the running match on the watch', async () => {
-    const { phone } = await startFreeMatch()
+    await startFreeMatch()
     await tapTeamPane()
-    await pressPhoneLabel(phone, 'See plans')
-    await pressPhoneLabel(phone, 'Start free trial')
+    await tapLabel('See plans')
+    await tapLabel('Start free trial')
     await tapTeamPane()
     expect(queryWatchElement('event-type-screen')).toBeOnTheScreen()
   })

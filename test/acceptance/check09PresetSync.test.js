@@ -1,24 +1,25 @@
 import { act, screen, within } from '@testing-library/react-native'
 
 import { buildPreset } from '../matchBuilders'
-import { enterText, openPresetList, pressElement, pressLabel } from '../presetActions'
+import { tapElement, tapLabel, typeText } from '../phoneActions'
+import { openPresetList } from '../presetActions'
 
 const devices = ['phone', 'watch']
 
 async function addSecondColor(teamLabel, colorName) {
-  await pressLabel(teamLabel)
-  await pressLabel(/^Kit/)
-  await pressElement(within(screen.getByTestId('second-color')).getByLabelText(colorName))
-  await pressLabel('Done')
-  await pressLabel('Done')
+  await tapLabel(teamLabel)
+  await tapLabel(/^Kit/)
+  await tapElement(within(screen.getByTestId('second-color')).getByLabelText(colorName))
+  await tapLabel('Done')
+  await tapLabel('Done')
 }
 
 async function createPresetWithTwoColorKits() {
-  await pressLabel('New preset')
-  await enterText('Preset name', 'County Cup')
+  await tapLabel('New preset')
+  await typeText('Preset name', 'County Cup')
   await addSecondColor(/^Home team/, 'White')
   await addSecondColor(/^Away team/, 'Yellow')
-  await pressLabel('Save')
+  await tapLabel('Save')
 }
 
 test('a saved preset with two-colour kits appears on the watch start list', async () => {
@@ -40,18 +41,18 @@ test('the watch draws both colours of both kits', async () => {
 test('a preset saved while the watch is out of reach arrives on reconnection', async () => {
   const { environment, watch } = await openPresetList({ devices })
   await act(async () => environment.connection.setConnected(false))
-  await pressLabel('New preset')
-  await enterText('Preset name', 'County Cup')
-  await pressLabel('Save')
+  await tapLabel('New preset')
+  await typeText('Preset name', 'County Cup')
+  await tapLabel('Save')
   await act(async () => environment.connection.setConnected(true))
   expect(watch.getByText('County Cup')).toBeOnTheScreen()
 })
 
 test('a deleted preset leaves the watch start list', async () => {
   const { watch } = await openPresetList({ devices, presets: [buildPreset()] })
-  await pressLabel('More options for County Cup')
-  await pressLabel('Delete')
-  await pressLabel('Delete')
+  await tapLabel('More options for County Cup')
+  await tapLabel('Delete')
+  await tapLabel('Delete')
   expect(watch.queryByText('County Cup')).toBeNull()
 })
 

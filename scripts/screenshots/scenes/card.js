@@ -5,13 +5,13 @@ import {
   SHOOTOUT_MATCH,
   UNRECORDED_MATCH,
 } from '../../../test/reportMatches'
+import { expireSubscription, tapTestId } from '../phoneSteps'
 
 const LONGEST_MATCH = {
   ...HIGH_SCORING_MATCH,
   abandonment: { periodIndex: 1, clockSec: 2640, matchPhase: 'play', reason: '' },
 }
 
-const tapTestId = (testId) => (preview) => preview.phone.getByTestId(testId).click()
 const showNames = tapTestId('card-names-switch')
 const addWorkout = (match) => ({ ...match, workout: {} })
 
@@ -19,10 +19,6 @@ function failCapture({ evaluateEnvironment }) {
   return evaluateEnvironment(({ phone }) => {
     phone.viewCapture.isFailing = true
   })
-}
-
-function expireSubscription({ evaluateEnvironment }) {
-  return evaluateEnvironment(({ phone }) => phone.billing.setSubscription('expired'))
 }
 
 function createScene(name, match, ...steps) {

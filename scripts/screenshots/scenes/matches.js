@@ -6,6 +6,7 @@ import {
   buildPeriod,
   buildPresetSnapshot,
 } from '../../../test/matchBuilders'
+import { expireSubscription, tapLabel } from '../phoneSteps'
 
 const SQUAD = [
   { side: 'home', number: 7, name: 'Reid' },
@@ -101,7 +102,6 @@ const SEASON = { sampleMatchCount: 34 }
 const getElement = ({ phone }, testId) => phone.getByTestId(testId)
 const tapTestId = (testId) => (preview) => getElement(preview, testId).click()
 const holdTestId = (testId) => (preview) => preview.longPress(getElement(preview, testId))
-const tapLabel = (key) => (preview) => preview.tapPhone(preview.t(key))
 const openMatch = ({ id }) => tapTestId(`match-${id}`)
 const openStats = tapTestId('tab-stats')
 
@@ -137,10 +137,6 @@ function receiveNewerMessage({ evaluateEnvironment }) {
   return evaluateEnvironment(({ connection }) =>
     connection.watchChannel.send('{"schemaVersion":99}\n{}'),
   )
-}
-
-function expireSubscription({ evaluateEnvironment }) {
-  return evaluateEnvironment(({ phone }) => phone.billing.setSubscription('expired'))
 }
 
 /** The launch reads only key-value rows; the directory listing that follows has the `faults`. */

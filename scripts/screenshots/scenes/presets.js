@@ -1,4 +1,5 @@
 import { buildPreset } from '../../../test/matchBuilders'
+import { tapLabel } from '../phoneSteps'
 
 const PLAYER_NAMES = [
   'Ana Costa',
@@ -56,8 +57,7 @@ const getField = ({ phone, t }, key) =>
 
 const openList = (preview) => tapTestId(preview, 'tab-presets')
 const openMenu = (preview) => tapTestId(preview, 'preset-menu')
-const tap = (key) => (preview) => preview.tapPhone(preview.t(key))
-const fill = (key, text) => (preview) => getField(preview, key).fill(text)
+const typeText = (key, text) => (preview) => getField(preview, key).fill(text)
 const openNewForm = (preview) => tapTestId(preview, 'new-preset')
 const openForm = (preview) => tapTestId(preview, 'preset-card')
 const openHomeTeam = (preview) => tapTestId(preview, 'team-tile-home')
@@ -76,8 +76,11 @@ const chooseBinaryFile = (preview) =>
   preview.evaluateEnvironment(({ phone }) => phone.documentPicker.setNextFile('team.xlsx', 'PK\0'))
 
 const TO_SQUAD = [openForm, openHomeTeam]
-const TO_IMPORT = [...TO_SQUAD, tap('squad.importSheet')]
-const previewSheet = (text) => [fill('squad.import.label', text), tap('squad.import.preview')]
+const TO_IMPORT = [...TO_SQUAD, tapLabel('squad.importSheet')]
+const previewSheet = (text) => [
+  typeText('squad.import.label', text),
+  tapLabel('squad.import.preview'),
+]
 
 function createScene(name, presets, steps) {
   return {
@@ -94,14 +97,14 @@ export const scenes = [
   createScene('list-empty', [], []),
   createScene('list', [CUP, JUNIORS, LONGEST], [duplicateWhileDisconnected]),
   createScene('list-menu', [CUP], [openMenu]),
-  createScene('list-delete', [CUP], [openMenu, tap('common.actions.delete')]),
+  createScene('list-delete', [CUP], [openMenu, tapLabel('common.actions.delete')]),
   createScene('form', [CUP], [openForm]),
   createScene('form-end', [CUP], [openForm, scrollToEnd]),
   createScene('form-longest', [LONGEST], [openForm]),
   createScene(
     'form-errors',
     [],
-    [openNewForm, fill('presets.form.halfLength', '90'), tap('common.actions.save')],
+    [openNewForm, typeText('presets.form.halfLength', '90'), tapLabel('common.actions.save')],
   ),
   createScene('team-empty', [JUNIORS], TO_SQUAD),
   createScene('team', [CUP], TO_SQUAD),
@@ -113,16 +116,16 @@ export const scenes = [
     [CUP],
     [
       ...TO_SQUAD,
-      tap('squad.addPlayer'),
-      fill('squad.player.number', '7'),
-      tap('squad.player.addAnother'),
+      tapLabel('squad.addPlayer'),
+      typeText('squad.player.number', '7'),
+      tapLabel('squad.player.addAnother'),
     ],
   ),
-  createScene('import', [CUP], [...TO_IMPORT, fill('squad.import.label', TEAM_SHEET)]),
+  createScene('import', [CUP], [...TO_IMPORT, typeText('squad.import.label', TEAM_SHEET)]),
   createScene(
     'import-file-error',
     [CUP],
-    [...TO_IMPORT, chooseBinaryFile, tap('squad.import.chooseFile')],
+    [...TO_IMPORT, chooseBinaryFile, tapLabel('squad.import.chooseFile')],
   ),
   createScene('import-preview', [CUP], [...TO_IMPORT, ...previewSheet(TEAM_SHEET)]),
   createScene('import-no-players', [CUP], [...TO_IMPORT, ...previewSheet('Ana Costa\nSam Reid')]),

@@ -7,11 +7,12 @@ import {
   SHOOTOUT_MATCH,
   UNRECORDED_MATCH,
 } from '../../../test/reportMatches'
+import { expireSubscription } from '../phoneSteps'
 
 const SLIDER_THUMB_SIZE = 20
 
 const openReplay = ({ phone }) => phone.getByTestId('open-replay').click()
-const pause = ({ tapPhone, t }) => tapPhone(t('replay.pause'))
+const pauseReplay = ({ tapPhone, t }) => tapPhone(t('replay.pause'))
 const goBack = ({ tapPhone, t }) => tapPhone(t('common.actions.back'))
 const skip25Hours = ({ skipSeconds }) => skipSeconds(25 * 3600)
 
@@ -23,10 +24,6 @@ function fillDisk({ evaluateEnvironment }) {
 
 function deleteReplayFile({ evaluateEnvironment }) {
   return evaluateEnvironment(({ phone }) => phone.files.deleteFile('replays/match-1.json'))
-}
-
-function expireSubscription({ evaluateEnvironment }) {
-  return evaluateEnvironment(({ phone }) => phone.billing.setSubscription('expired'))
 }
 
 function createScene(name, match, ...steps) {
@@ -44,7 +41,7 @@ function createScene(name, match, ...steps) {
 /** Pauses at the time that getTimeMs returns for the timeline's scenes; by default at the end. */
 function createPausedScene(name, match, getTimeMs = (scenes) => scenes.at(-1).endMs) {
   const { scenes, durationMs } = createTimeline(createReplayScript(match))
-  return createScene(name, match, openReplay, pause, async ({ phone }) => {
+  return createScene(name, match, openReplay, pauseReplay, async ({ phone }) => {
     const scrubber = phone.getByTestId('replay-scrubber')
     const { width, height } = await scrubber.boundingBox()
     const x = SLIDER_THUMB_SIZE / 2 + ((width - SLIDER_THUMB_SIZE) * getTimeMs(scenes)) / durationMs
@@ -67,8 +64,16 @@ export const scenes = [
   createPausedScene('abandoned', ABANDONED_MATCH),
   createPausedScene('unrecorded', UNRECORDED_MATCH),
   createPausedScene('longest', HIGH_SCORING_MATCH),
-  createScene('expired', NORMAL_MATCH, openReplay, pause, goBack, skip25Hours, openReplay),
-  createScene('unreadable', NORMAL_MATCH, openReplay, pause, goBack, deleteReplayFile, openReplay),
+  createScene('expired', NORMAL_MATCH, openReplay, pauseReplay, goBack, skip25Hours, openReplay),
+  createScene(
+    'unreadable',
+    NORMAL_MATCH,
+    openReplay,
+    pauseReplay,
+    goBack,
+    deleteReplayFile,
+    openReplay,
+  ),
   createScene('failed', NORMAL_MATCH, fillDisk, openReplay),
-  createScene('locked', NORMAL_MATCH, openReplay, pause, expireSubscription),
+  createScene('locked', NORMAL_MATCH, openReplay, pauseReplay, expireSubscription),
 ]

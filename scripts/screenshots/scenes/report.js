@@ -4,8 +4,8 @@ import {
   NORMAL_MATCH,
   UNRECORDED_MATCH,
 } from '../../../test/reportMatches'
+import { expireSubscription, tapTestId } from '../phoneSteps'
 
-const tapTestId = (testId) => (preview) => preview.phone.getByTestId(testId).click()
 const openPreviewStep = tapTestId('preview-report')
 
 function typeVenue(text) {
@@ -16,10 +16,6 @@ function failPrinting({ evaluateEnvironment }) {
   return evaluateEnvironment(({ phone }) => {
     phone.print.isFailing = true
   })
-}
-
-function expireSubscription({ evaluateEnvironment }) {
-  return evaluateEnvironment(({ phone }) => phone.billing.setSubscription('expired'))
 }
 
 function createScene(name, match, ...steps) {

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { buildMatch } from '../../../test/matchBuilders'
-import { advanceTime, renderApps } from '../../../test/renderApps'
+import { tapButton, tapTestId } from '../../../test/phoneActions'
+import { renderApps } from '../../../test/renderApps'
 
 function renderPhone(preparePhone) {
   const prepare = ({ phone }) => preparePhone(phone)
@@ -18,11 +19,6 @@ const renderWithFullDisk = () =>
 const renderWithCorruptMatch = () =>
   renderPhone(({ files }) => files.entries.set('matches/records/match-2.0.json', '{"ver'))
 
-async function press(element) {
-  fireEvent.press(element)
-  await advanceTime(0)
-}
-
 test('says that the phone is full and still lists the matches', async () => {
   await renderWithFullDisk()
   expect(screen.getByText(/The phone is full/)).toBeOnTheScreen()
@@ -32,7 +28,7 @@ test('says that the phone is full and still lists the matches', async () => {
 test('disappears after a successful retry', async () => {
   const { environment } = await renderWithFullDisk()
   environment.phone.keyValueStorage.faults.isDiskFull = false
-  await press(screen.getByRole('button', { name: 'Try again' }))
+  await tapButton('Try again')
   expect(screen.queryByText(/The phone is full/)).toBeNull()
 })
 
@@ -43,8 +39,8 @@ test('says how to restore a damaged match', async () => {
 
 test('disappears permanently once the damaged match is removed', async () => {
   const { restartApp } = await renderWithCorruptMatch()
-  await press(screen.getByRole('button', { name: 'Remove from list' }))
-  await press(screen.getByTestId('dialog-confirm'))
+  await tapButton('Remove from list')
+  await tapTestId('dialog-confirm')
   await restartApp('phone')
   expect(screen.queryByText(/is damaged/)).toBeNull()
 })

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { buildMatch, buildPreset } from '../../../test/matchBuilders'
-import { openPresetList, pressLabel } from '../../../test/presetActions'
+import { tapLabel } from '../../../test/phoneActions'
+import { openPresetList } from '../../../test/presetActions'
 
 const presets = [buildPreset()]
 
 async function requestDeletion() {
-  await pressLabel('More options for County Cup')
-  await pressLabel('Delete')
+  await tapLabel('More options for County Cup')
+  await tapLabel('Delete')
 }
 
 test('shows an empty state without presets', async () => {
@@ -28,22 +29,22 @@ test('opens the menu on a long press', async () => {
 
 test('opens a duplicate for editing', async () => {
   await openPresetList({ presets })
-  await pressLabel('More options for County Cup')
-  await pressLabel('Duplicate')
+  await tapLabel('More options for County Cup')
+  await tapLabel('Duplicate')
   expect(screen.getByLabelText('Preset name')).toHaveDisplayValue('County Cup (copy)')
 })
 
 test('keeps the preset when the deletion is cancelled', async () => {
   await openPresetList({ presets })
   await requestDeletion()
-  await pressLabel('Cancel')
+  await tapLabel('Cancel')
   expect(screen.getByTestId('preset-card')).toBeOnTheScreen()
 })
 
 test('leaves past matches unchanged when their preset is deleted', async () => {
   await openPresetList({ presets, matches: [buildMatch()] })
   await requestDeletion()
-  await pressLabel('Delete')
-  await pressLabel('Matches')
+  await tapLabel('Delete')
+  await tapLabel('Matches')
   expect(screen.getByText('Riverside')).toBeOnTheScreen()
 })

@@ -1,27 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { buildMatch } from '../../../test/matchBuilders'
+import { tapButton, tapTestId } from '../../../test/phoneActions'
 import { advanceTime, renderApps } from '../../../test/renderApps'
 
 const HEADER = '{"format":"refdial-backup","version":1}\n'
 
-async function press(element) {
-  fireEvent.press(element)
-  await advanceTime(0)
-}
-
 async function openSettings(matches = [buildMatch()]) {
   const { environment } = await renderApps({ devices: ['phone'], subscription: 'free', matches })
-  await press(screen.getByTestId('tab-settings'))
+  await tapTestId('tab-settings')
   return environment.phone
 }
 
-const pressExport = () => press(screen.getByTestId('backup-export'))
-const pressImport = () => press(screen.getByTestId('backup-import'))
+const tapExport = () => tapTestId('backup-export')
+const tapImport = () => tapTestId('backup-import')
 
 test('shares a dated backup file for a free user', async () => {
   const { share } = await openSettings()
-  await pressExport()
+  await tapExport()
   expect(share.sharedFiles).toMatchObject([
     { name: expect.stringMatching(/^refdial-backup-2027-01-\d\d\.jsonl$/) },
   ])
@@ -29,11 +25,11 @@ test('shares a dated backup file for a free user', async () => {
 
 test('imports a shared backup on a new install', async () => {
   const { share } = await openSettings()
-  await pressExport()
+  await tapExport()
   screen.unmount()
   const { documentPicker } = await openSettings([])
   documentPicker.setNextFile('backup.jsonl', share.sharedFiles[0].text)
-  await pressImport()
+  await tapImport()
   expect(screen.getByTestId('backup-addedCount')).toHaveTextContent('Matches added1')
 })
 
@@ -46,30 +42,30 @@ test.each([
 ])('names the cause when the file is %s', async (_description, text, size, expectedMessage) => {
   const { documentPicker } = await openSettings()
   documentPicker.setNextFile('backup.jsonl', text, size)
-  await pressImport()
+  await tapImport()
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
 })
 
 test('shares nothing after Cancel in the progress dialog', async () => {
   const { files, share } = await openSettings([buildMatch(), buildMatch({ id: 'match-2' })])
-  files.faults.readDelayMs = 1000
-  await pressExport()
+  files.faults.readDelayMs = 2000
+  await tapExport()
   expect(screen.getByText('Creating your backup')).toBeOnTheScreen()
-  await press(screen.getByRole('button', { name: 'Cancel' }))
-  await advanceTime(5000)
+  await tapButton('Cancel')
+  await advanceTime(10_000)
   expect(share.sharedFiles).toEqual([])
 })
 
 test('asks for space when the backup does not fit', async () => {
   const { temporaryFiles } = await openSettings()
   temporaryFiles.faults.isDiskFull = true
-  await pressExport()
+  await tapExport()
   expect(screen.getByText(/does not have room/)).toBeOnTheScreen()
 })
 
 test('counts the damaged matches that an export left out', async () => {
   const { files } = await openSettings()
   files.entries.set('matches/records/match-1.0.json', '{"ver')
-  await pressExport()
+  await tapExport()
   expect(screen.getByTestId('backup-skippedMatchCount')).toHaveTextContent(/left out1$/)
 })

@@ -1,19 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { tapElement, tapLabel, tapTestId } from '../../../test/phoneActions'
 import { advanceTime, renderApps } from '../../../test/renderApps'
 import { getWatchElement, startQuickMatch } from '../../../test/watchActions'
 
-async function openSettings() {
-  fireEvent.press(screen.getByTestId('tab-settings'))
-  await advanceTime(0)
-}
+const openSettings = () => tapTestId('tab-settings')
 
 async function chooseOption(settingName, optionLabel) {
   await openSettings()
-  fireEvent.press(screen.getByTestId(`setting-${settingName}`))
-  await advanceTime(0)
-  fireEvent.press(screen.getByRole('radio', { name: optionLabel }))
-  await advanceTime(0)
+  await tapTestId(`setting-${settingName}`)
+  await tapElement(screen.getByRole('radio', { name: optionLabel }))
 }
 
 test('keeps the trimmed referee name after a restart', async () => {
@@ -44,6 +40,6 @@ test('opens the store’s subscription page', async () => {
   const { environment } = await renderApps({ devices: ['phone'] })
   const openManagement = jest.spyOn(environment.phone.billing, 'openManagement')
   await openSettings()
-  fireEvent.press(screen.getByLabelText(/^Manage subscription/))
+  await tapLabel(/^Manage subscription/)
   expect(openManagement).toHaveBeenCalledTimes(1)
 })

@@ -1,37 +1,32 @@
 import { screen } from '@testing-library/react-native'
 
 import { readFileAtUri } from '../../../../dev/files.fake'
-import {
-  buildPresetWithSquad,
-  enterText,
-  getSquadLabels,
-  openHomeTeam,
-  pressLabel,
-} from '../../../../test/presetActions'
+import { tapLabel, typeText } from '../../../../test/phoneActions'
+import { buildPresetWithSquad, getSquadLabels, openHomeTeam } from '../../../../test/presetActions'
 
 let documentPicker
 
 beforeEach(async () => {
   const { environment } = await openHomeTeam(buildPresetWithSquad([[1, 'Ana Costa']]))
   documentPicker = environment.phone.documentPicker
-  await pressLabel('Import')
+  await tapLabel('Import')
 })
 
 async function previewText(text) {
-  await enterText('Team sheet', text)
-  await pressLabel('Preview')
+  await typeText('Team sheet', text)
+  await tapLabel('Preview')
 }
 
 test('adds the players to the squad', async () => {
   await previewText('7 Sam Reid')
-  await pressLabel('Import 1 player')
+  await tapLabel('Import 1 player')
   expect(getSquadLabels()).toEqual(['Number 1, Ana Costa', 'Number 7, Sam Reid'])
 })
 
 test('replaces the squad on request', async () => {
   await previewText('7 Sam Reid')
-  await pressLabel('Replace squad')
-  await pressLabel('Import 1 player')
+  await tapLabel('Replace squad')
+  await tapLabel('Import 1 player')
   expect(getSquadLabels()).toEqual(['Number 7, Sam Reid'])
 })
 
@@ -52,26 +47,26 @@ test('shows a skipped line', async () => {
 
 test('returns from the preview to the text', async () => {
   await previewText('7 Sam Reid')
-  await pressLabel('Back')
+  await tapLabel('Back')
   expect(screen.getByLabelText('Team sheet')).toHaveDisplayValue('7 Sam Reid')
 })
 
 test('asks before discarding pasted text', async () => {
-  await enterText('Team sheet', '7 Sam Reid')
-  await pressLabel('Back')
+  await typeText('Team sheet', '7 Sam Reid')
+  await tapLabel('Back')
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
 })
 
 test('previews a CSV file', async () => {
   documentPicker.setNextFile('team.csv', 'Name,Shirt\r\nSam Reid,7\r\n')
-  await pressLabel('Choose a CSV file')
+  await tapLabel('Choose a CSV file')
   expect(screen.getByText('Sam Reid')).toBeOnTheScreen()
 })
 
 test('deletes the picker’s copy of the file', async () => {
   const pickFile = jest.spyOn(documentPicker, 'pickFile')
   documentPicker.setNextFile('team.csv', '7,Sam Reid')
-  await pressLabel('Choose a CSV file')
+  await tapLabel('Choose a CSV file')
   const { uri } = await pickFile.mock.results[0].value
   expect(() => readFileAtUri(uri)).toThrow('No file exists')
 })
@@ -81,6 +76,6 @@ test.each([
   ['its content when no size is reported', '7 Sam Reid\n'.repeat(10000), null],
 ])('refuses a file over 100 KB by %s', async (_, text, size) => {
   documentPicker.setNextFile('team.csv', text, size)
-  await pressLabel('Choose a CSV file')
+  await tapLabel('Choose a CSV file')
   expect(screen.getByText(/larger than 100 KB/)).toBeOnTheScreen()
 })

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import {
-  buildPresetWithSquad,
-  enterText,
-  getSquadLabels,
-  openHomeTeam,
-  pressLabel,
-} from '../../../../test/presetActions'
+import { tapLabel, typeText } from '../../../../test/phoneActions'
+import { buildPresetWithSquad, getSquadLabels, openHomeTeam } from '../../../../test/presetActions'
 import { advanceTime } from '../../../../test/renderApps'
 
 const ANA = 'Number 1, Ana Costa'
@@ -22,25 +17,25 @@ beforeEach(() =>
 )
 
 test('adds a player with the next free number', async () => {
-  await pressLabel('Add player')
-  await enterText('Name', ' Kim Berg ')
-  await pressLabel('Save')
+  await tapLabel('Add player')
+  await typeText('Name', ' Kim Berg ')
+  await tapLabel('Save')
   expect(getSquadLabels()).toEqual([ANA, SAM, 'Number 8, Kim Berg'])
 })
 
 test('adds several players without leaving the form', async () => {
-  await pressLabel('Add player')
-  await enterText('Name', 'Kim Berg')
-  await pressLabel('Save and add another')
-  await enterText('Name', 'Jo Hale')
-  await pressLabel('Save')
+  await tapLabel('Add player')
+  await typeText('Name', 'Kim Berg')
+  await tapLabel('Save and add another')
+  await typeText('Name', 'Jo Hale')
+  await tapLabel('Save')
   expect(getSquadLabels()).toEqual([ANA, SAM, 'Number 8, Kim Berg', 'Number 9, Jo Hale'])
 })
 
 test('edits a player at the same index', async () => {
-  await pressLabel(ANA)
-  await enterText('Shirt number', '١٣')
-  await pressLabel('Save')
+  await tapLabel(ANA)
+  await typeText('Shirt number', '١٣')
+  await tapLabel('Save')
   expect(getSquadLabels()).toEqual(['Number 13, Ana Costa', SAM])
 })
 
@@ -49,28 +44,28 @@ test.each([
   ['100', 'Enter a number from 1 to 99'],
   ['x', 'Enter a number from 1 to 99'],
 ])('refuses the number %s', async (number, message) => {
-  await pressLabel(ANA)
-  await enterText('Shirt number', number)
-  await pressLabel('Save')
+  await tapLabel(ANA)
+  await typeText('Shirt number', number)
+  await tapLabel('Save')
   expect(screen.getByText(message)).toBeOnTheScreen()
 })
 
 test('deletes a player after confirmation', async () => {
-  await pressLabel('More options for Ana Costa')
-  await pressLabel('Delete')
-  await pressLabel('Delete')
+  await tapLabel('More options for Ana Costa')
+  await tapLabel('Delete')
+  await tapLabel('Delete')
   expect(getSquadLabels()).toEqual([SAM])
 })
 
 test('deletes all players after confirmation', async () => {
-  await pressLabel('Delete all players')
-  await pressLabel('Delete')
+  await tapLabel('Delete all players')
+  await tapLabel('Delete')
   expect(getSquadLabels()).toEqual([])
 })
 
 test('reorders from the menu', async () => {
-  await pressLabel('More options for Sam Reid')
-  await pressLabel('Move up')
+  await tapLabel('More options for Sam Reid')
+  await tapLabel('Move up')
   expect(getSquadLabels()).toEqual([SAM, ANA])
 })
 
@@ -82,9 +77,9 @@ test('reorders with an accessibility action', async () => {
 })
 
 test('a squad change counts as an unsaved change of the preset', async () => {
-  await pressLabel('More options for Sam Reid')
-  await pressLabel('Move up')
-  await pressLabel('Done')
-  await pressLabel('Back')
+  await tapLabel('More options for Sam Reid')
+  await tapLabel('Move up')
+  await tapLabel('Done')
+  await tapLabel('Back')
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
 })
