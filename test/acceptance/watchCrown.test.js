@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native'
+
 import { advanceTime } from '../renderApps'
 import { MINUTE_MS, renderWatchMatch } from '../renderWatchMatch'
 import {
@@ -34,6 +36,16 @@ describe('turning up', () => {
     await rotateCrown(UP)
     expect(getWatchElement('crown-selection')).toHaveTextContent('Pause')
     expect(getAlertTimes('crownToggle')).toEqual([0])
+  })
+
+  test('pauses when the turn began in ambient mode', async () => {
+    const { rotateCrown, environment } = await renderWatchMatch()
+    await act(async () => environment.watch.ambient.setAmbient(true))
+    await rotateCrown(1)
+    await act(async () => environment.watch.ambient.setAmbient(false))
+    await rotateCrown(2)
+    await advanceTime(REST_MS)
+    expect(getWatchElement('status-line')).toHaveTextContent(/Paused/)
   })
 
   test('pauses after 1 s of rest', async () => {

@@ -73,7 +73,8 @@ export function CurrentScreen() {
   // During a match, raising the wrist always shows the clock, whichever screen was left open.
   const { route, router } = useRouteStack(`${matchState}:${isAmbient && isMatchInProgress}`)
   const crownOverlay = useCrownGestures({
-    isEnabled: !route && !secondCautionNotice && !isAmbient,
+    // Also in ambient mode, so that the rotation that wakes the screen counts.
+    isEnabled: !route && !secondCautionNotice,
     onEventChange: ({ type, event }) =>
       type === 'undo' ? showRemoved(event) : showRecorded(event),
   })

@@ -106,6 +106,11 @@ describe('before the kickoff', () => {
     expect(getWatchElement('open-format')).toHaveTextContent(/4 × 12 min/)
   })
 
+  test('changing to quarters shortens the usual period length', async () => {
+    await tapWatch('open-format', 'format-periods', 'back')
+    expect(getWatchElement('open-format')).toHaveTextContent(/4 × 20 min/)
+  })
+
   test('the keypad refuses a period of more than 60 minutes', async () => {
     await tapWatch('open-format', 'format-period-length', 'open-keypad', 'key-6', 'key-1')
     expect(getWatchElement('keypad-error')).toHaveTextContent('From 1 to 60')

@@ -4,9 +4,14 @@ import { Text } from 'react-native-paper'
 
 import { ChoiceChips, Section, SectionHeading, SwitchRow } from '../../../components'
 import { useI18n } from '../../../i18n'
+import {
+  FORMATS,
+  getFormatChanges,
+  getPeriodCountChanges,
+  getTeamSizeChanges,
+} from '../../../match'
 import { SCREEN_PADDING } from '../../../theme'
 import { useDraftField } from '../useDraftField'
-import { FORMATS, getFormatChanges, getPeriodCountChanges, getTeamSizeChanges } from './formats'
 import { StepperField } from './StepperField'
 
 /** Returns a function that makes a change handler from getChanges(draft, value). */

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { useI18n } from '../../../../src/i18n'
+import { getPeriodCountChanges } from '../../../../src/match'
 import { RANGES } from '../../../../src/schemas'
 import { ListHeader, ListRow, ScrollList, useRouter } from '../../components'
 import { changeSetup, selectMatch } from '../../redux'
@@ -14,7 +15,8 @@ export function FormatScreen() {
   const { t } = useI18n()
   const dispatch = useDispatch()
   const router = useRouter()
-  const { periods, periodMin, teamSize } = useSelector(selectMatch).presetSnapshot
+  const { presetSnapshot } = useSelector(selectMatch)
+  const { periods, periodMin, teamSize } = presetSnapshot
   const [editedField, setEditedField] = useState(null)
 
   const pickerProps = {
@@ -65,7 +67,9 @@ export function FormatScreen() {
         icon={isInHalves ? 'circle-slice-4' : 'circle-slice-2'}
         label={isInHalves ? t('format.halves') : t('format.quarters')}
         detail={isInHalves ? t('format.changeToQuarters') : t('format.changeToHalves')}
-        onPress={() => dispatch(changeSetup({ periods: isInHalves ? 4 : 2 }))}
+        onPress={() =>
+          dispatch(changeSetup(getPeriodCountChanges(presetSnapshot, isInHalves ? 4 : 2)))
+        }
       />
       <ListRow
         testID="watch-format-team-size"

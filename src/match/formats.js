@@ -1,4 +1,4 @@
-import { DEFAULT_MIN_PLAYERS } from '../../../match'
+import { DEFAULT_MIN_PLAYERS } from './presets'
 
 /** Usual timings by team size. `periodMinByCount` is keyed by the number of periods. */
 export const FORMATS = [
@@ -13,26 +13,26 @@ function findFormat(teamSize) {
 }
 
 /** Returns the fields that the shortcut for teamSize sets. Halves or quarters stay as they are. */
-export function getFormatChanges(draft, teamSize) {
+export function getFormatChanges(preset, teamSize) {
   const { periodMinByCount, breakMin } = findFormat(teamSize)
   return {
     teamSize,
     minPlayers: DEFAULT_MIN_PLAYERS[teamSize],
-    periodMin: periodMinByCount[draft.periods],
+    periodMin: periodMinByCount[preset.periods],
     breakMin,
   }
 }
 
 /** The period length follows the number of periods, unless the user has changed it. */
-export function getPeriodCountChanges(draft, periods) {
-  const periodMinByCount = findFormat(draft.teamSize)?.periodMinByCount
-  const hasUsualLength = draft.periodMin === periodMinByCount?.[draft.periods]
+export function getPeriodCountChanges(preset, periods) {
+  const periodMinByCount = findFormat(preset.teamSize)?.periodMinByCount
+  const hasUsualLength = preset.periodMin === periodMinByCount?.[preset.periods]
   return hasUsualLength ? { periods, periodMin: periodMinByCount[periods] } : { periods }
 }
 
 /** The minimum follows the team size, unless the user has changed it. */
-export function getTeamSizeChanges(draft, teamSize) {
-  const hasUsualMinimum = draft.minPlayers === DEFAULT_MIN_PLAYERS[draft.teamSize]
+export function getTeamSizeChanges(preset, teamSize) {
+  const hasUsualMinimum = preset.minPlayers === DEFAULT_MIN_PLAYERS[preset.teamSize]
   return hasUsualMinimum && teamSize in DEFAULT_MIN_PLAYERS
     ? { teamSize, minPlayers: DEFAULT_MIN_PLAYERS[teamSize] }
     : { teamSize }
