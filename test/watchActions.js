@@ -37,7 +37,7 @@ export async function openQuickMatch() {
   await dismissIntroductions()
 }
 
-export async function openPreset(presetId) {
+async function openPreset(presetId) {
   await tapWatch(`preset-${presetId}`)
   await dismissIntroductions()
 }
@@ -49,7 +49,7 @@ async function enterOnKeypad(number) {
 }
 
 /** Sets the period length on the pre-match screen. */
-export async function setPeriodMin(periodMin) {
+async function setPeriodMin(periodMin) {
   await tapWatch('open-format')
   await tapWatch('format-period-length')
   await enterOnKeypad(periodMin)

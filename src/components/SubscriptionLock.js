@@ -14,7 +14,7 @@ export function SubscriptionLock({ title, message, children }) {
         icon="lock-outline"
         title={title}
         message={message}
-        action={{ label: t('matchDetail.locked.action'), onPress: () => requireSubscription() }}
+        action={{ label: t('matchDetail.locked.action'), onPress: requireSubscription }}
       />
     </ScrollContent>
   )

@@ -7,7 +7,7 @@ import { useWorkout } from './useWorkout'
 /** Renders children(workout) in a scrolling body. `workout` is null if the match has none. */
 export function WorkoutLoader({ matchId, children }) {
   const { t } = useI18n()
-  const { status, workout, retry } = useWorkout(matchId)
+  const { status, workout, retryRead } = useWorkout(matchId)
   if (status === 'loading') return <LoadingState />
   return (
     <ScrollContent>
@@ -16,7 +16,7 @@ export function WorkoutLoader({ matchId, children }) {
           icon="file-alert-outline"
           title={t('workout.unreadable.title')}
           message={t('workout.unreadable.message')}
-          action={{ label: t('common.actions.retry'), onPress: retry }}
+          action={{ label: t('common.actions.retry'), onPress: retryRead }}
         />
       ) : (
         children(workout)

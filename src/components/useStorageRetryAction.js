@@ -11,7 +11,7 @@ export function useStorageRetryAction() {
   const dispatch = useDispatch()
   const [isRetrying, setIsRetrying] = useState(false)
 
-  async function retry() {
+  async function handlePress() {
     setIsRetrying(true)
     const isWorking = await dispatch(retryStorage())
     setIsRetrying(false)
@@ -19,5 +19,5 @@ export function useStorageRetryAction() {
     else showErrorToast(t('storage.notice.retryFailed'))
   }
 
-  return { label: t('common.actions.retry'), isLoading: isRetrying, onPress: retry }
+  return { label: t('common.actions.retry'), isLoading: isRetrying, onPress: handlePress }
 }

@@ -6,8 +6,8 @@ import { loadWorkout } from '../redux'
 const LOADING_RESULT = { status: 'loading', workout: null }
 
 /**
- * Reads a match's workout file. Returns `{ status, workout, retry }`, where `status` is 'loading',
- * 'ready' or 'error', and `workout` is null unless the match has a readable one.
+ * Reads a match's workout file. Returns `{ status, workout, retryRead }`, where `status` is
+ * 'loading', 'ready' or 'error', and `workout` is null unless the match has a readable one.
  */
 export function useWorkout(matchId) {
   const dispatch = useDispatch()
@@ -29,6 +29,6 @@ export function useWorkout(matchId) {
 
   return {
     ...(response?.requestKey === requestKey ? response.result : LOADING_RESULT),
-    retry: () => setAttemptIndex(attemptIndex + 1),
+    retryRead: () => setAttemptIndex(attemptIndex + 1),
   }
 }

@@ -44,7 +44,7 @@ function selectWatchPreset(name) {
 
 /** Starts the next period, lets `minutes` pass and ends it. */
 async function playPeriodWithoutEvents(minutes) {
-  await watch.hold('start-period')
+  await watch.holdById('start-period')
   await skipMinutes(minutes)
   await watch.endPeriod()
 }
@@ -77,7 +77,7 @@ test('a new user referees three matches and shares their reports', async ({ page
   preview = await openPreview(page)
   watch = createWatchDriver(preview)
   const { phone, tapPhone } = preview
-  const { get, tap, hold, recordEvent, endPeriod, recordKicks } = watch
+  const { getById, tapById, holdById, recordEvent, endPeriod, recordKicks } = watch
 
   await test.step('first launch', async () => {
     await pressPanelButton('Start again as', 'New free user')
@@ -107,66 +107,66 @@ test('a new user referees three matches and shares their reports', async ({ page
   })
 
   await test.step('7-a-side: the first quarter as a free user', async () => {
-    await tap('quick-match', 'permission-continue', 'open-format', 'format-periods')
-    await tap('format-period-length', 'choice-12', 'format-team-size', 'choice-7', 'back')
-    await hold('kickoff')
+    await tapById('quick-match', 'permission-continue', 'open-format', 'format-periods')
+    await tapById('format-period-length', 'choice-12', 'format-team-size', 'choice-7', 'back')
+    await holdById('kickoff')
     await skipMinutes(12)
-    await tap('team-home')
-    await expect(get('event-type-screen')).toBeHidden()
+    await tapById('team-home')
+    await expect(getById('event-type-screen')).toBeHidden()
     await endPeriod()
   })
 
   await test.step('7-a-side: a trial unlocks events from the second quarter', async () => {
     await phone.getByRole('button', { name: 'See plans' }).click()
     await tapPhone('Start free trial')
-    await hold('start-period')
+    await holdById('start-period')
     await skipMinutes(3)
     await recordEvent('home', 'goal', 9)
     await recordEvent('away', 'red', 3)
-    await expect(get('player-count-away')).toHaveText('6')
+    await expect(getById('player-count-away')).toHaveText('6')
     await skipMinutes(9)
     await endPeriod()
     await playPeriodWithoutEvents(12)
     await playPeriodWithoutEvents(12)
-    await hold('finish')
-    await tap('summary-done')
+    await holdById('finish')
+    await tapById('summary-done')
   })
 
   await test.step('league match: a goal and two sin bins', async () => {
     await selectWatchPreset('Division Two')
-    await tap('crown-hint-done')
-    await hold('kickoff')
+    await tapById('crown-hint-done')
+    await holdById('kickoff')
     await skipMinutes(8)
     await recordEvent('home', 'goal', 9)
     await skipMinutes(10)
     await recordEvent('away', 'sinBin', 4)
     await skipMinutes(5)
     await recordEvent('away', 'sinBin', 8)
-    await expect(get('player-count-away')).toHaveText('9')
+    await expect(getById('player-count-away')).toHaveText('9')
     await skipMinutes(6)
-    await expect(get('player-count-away')).toHaveText('10')
+    await expect(getById('player-count-away')).toHaveText('10')
     await skipMinutes(16)
     await endPeriod()
     await playPeriodWithoutEvents(45)
-    await hold('finish')
-    await tap('summary-done')
+    await holdById('finish')
+    await tapById('summary-done')
   })
 
   await test.step('cup tie: level after extra time, with Bluetooth off', async () => {
     await pressPanelButton('Bluetooth', 'Off')
     await selectWatchPreset('County Cup')
-    await hold('kickoff')
+    await holdById('kickoff')
     await skipMinutes(45)
     await endPeriod()
     for (const minutes of [45, 15, 15]) await playPeriodWithoutEvents(minutes)
   })
 
   await test.step('cup tie: the shoot-out', async () => {
-    await hold('start-shootout')
-    await tap('choose-home')
+    await holdById('start-shootout')
+    await tapById('choose-home')
     await recordKicks('11 01 11 01')
-    await hold('finish')
-    await expect(get('transfer-status')).toHaveText('Waiting for your phone')
+    await holdById('finish')
+    await expect(getById('transfer-status')).toHaveText('Waiting for your phone')
   })
 
   await test.step('cup tie: the match arrives when Bluetooth is on', async () => {

@@ -5,35 +5,35 @@
  */
 export function createWatchDriver(preview) {
   const { tapElement = (locator) => locator.click() } = preview
-  const get = (id) => preview.watch.getByTestId(`watch-${id}`)
+  const getById = (id) => preview.watch.getByTestId(`watch-${id}`)
 
-  async function tap(...ids) {
-    for (const id of ids) await tapElement(get(id))
+  async function tapById(...ids) {
+    for (const id of ids) await tapElement(getById(id))
   }
 
-  const hold = (id) => preview.longPress(get(id))
+  const holdById = (id) => preview.longPress(getById(id))
 
   return {
-    get,
-    tap,
-    hold,
+    getById,
+    tapById,
+    holdById,
 
     /** Records an event from the running screen, with numbers that the player picker lists. */
     recordEvent: (side, type, ...playerNumbers) =>
-      tap(
+      tapById(
         `team-${side}`,
         `event-type-${type}`,
         ...playerNumbers.map((number) => `player-${number}`),
       ),
 
     async endPeriod() {
-      await tap('open-controls')
-      await hold('end-period')
+      await tapById('open-controls')
+      await holdById('end-period')
     },
 
     /** `pattern` lists the kicks in order, as in '11 10' (1 = scored). */
     recordKicks: (pattern) =>
-      tap(
+      tapById(
         ...[...pattern.replaceAll(' ', '')].map((result) =>
           result === '1' ? 'kick-scored' : 'kick-missed',
         ),

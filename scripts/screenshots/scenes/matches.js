@@ -148,13 +148,13 @@ function restartWithFileFaults(faults) {
 }
 
 async function receiveQuickMatch(preview) {
-  const { tap, hold, endPeriod } = createWatchDriver(preview)
-  await tap('quick-match', 'crown-hint-done')
-  await hold('kickoff')
+  const { tapById, holdById, endPeriod } = createWatchDriver(preview)
+  await tapById('quick-match', 'crown-hint-done')
+  await holdById('kickoff')
   await endPeriod()
-  await hold('start-period')
+  await holdById('start-period')
   await endPeriod()
-  await hold('finish')
+  await holdById('finish')
   await getElement(preview, 'arrived-match').waitFor()
 }
 

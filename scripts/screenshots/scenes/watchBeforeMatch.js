@@ -19,7 +19,7 @@ function createLoadFailureScene(name, applyFault) {
   return createScene(`before-storage-${name}`, {}, async (watch) => {
     await watch.evaluateEnvironment(applyFault)
     await watch.restartWatch()
-    await watch.get('storage-error-screen').waitFor()
+    await watch.getById('storage-error-screen').waitFor()
   })
 }
 
@@ -29,17 +29,19 @@ function createTossScene(name, fraction, ...ids) {
     await watch.evaluateEnvironment(({ watch: { random } }, value) => {
       random.getFraction = () => value
     }, fraction)
-    await watch.tap('coin-toss')
-    await watch.get('toss-result').waitFor()
-    await watch.tap(...ids)
+    await watch.tapById('coin-toss')
+    await watch.getById('toss-result').waitFor()
+    await watch.tapById(...ids)
   })
 }
 
 export const scenes = [
-  createScene('before-start', { presets: PRESETS }, ({ get }) => get('preset-preset-2').waitFor()),
+  createScene('before-start', { presets: PRESETS }, ({ getById }) =>
+    getById('preset-preset-2').waitFor(),
+  ),
   createScene('before-start-empty', {}),
   createScene('before-start-long-name', { presets: PRESETS }, async (watch) => {
-    await watch.get('preset-preset-3').waitFor()
+    await watch.getById('preset-preset-3').waitFor()
     await scrollToEnd(watch)
   }),
   createScene('before-start-damaged-match', {}, async (watch) => {
@@ -47,13 +49,13 @@ export const scenes = [
       files.writeText('queue/matches/match-1.0.json', ''),
     )
     await watch.restartWatch()
-    await watch.get('damaged-match').waitFor()
+    await watch.getById('damaged-match').waitFor()
   }),
   createScene('before-start-update-required', {}, async (watch) => {
     await watch.evaluateEnvironment(({ connection }) =>
       connection.phoneChannel.send(`${JSON.stringify({ schemaVersion: 999 })}\n{}`),
     )
-    await watch.get('update-required').waitFor()
+    await watch.getById('update-required').waitFor()
   }),
   createScene('before-ambient', {}, enterAmbient),
   createLoadFailureScene('unreadable', ({ watch }) => {
@@ -62,30 +64,34 @@ export const scenes = [
   createLoadFailureScene('damaged', ({ watch }) =>
     watch.keyValueStorage.setItem('slice:match', '{'),
   ),
-  createScene('before-permission', UNDETERMINED, ({ tap }) => tap('quick-match')),
-  createScene('before-crown-hint', {}, ({ tap }) => tap('quick-match')),
+  createScene('before-permission', UNDETERMINED, ({ tapById }) => tapById('quick-match')),
+  createScene('before-crown-hint', {}, ({ tapById }) => tapById('quick-match')),
   createScene('before-crown-hint-end', {}, async (watch) => {
-    await watch.tap('quick-match')
-    await watch.get('crown-hint-done').hover()
+    await watch.tapById('quick-match')
+    await watch.getById('crown-hint-done').hover()
     await scrollToEnd(watch)
   }),
   createPreMatchScene('before-pre-match', {}),
-  createPreMatchScene('before-pre-match-long-names', { preset: LONGEST_NAMES }, ({ tap }) =>
-    tap('coin-toss', 'choose-home', 'choose-away'),
+  createPreMatchScene('before-pre-match-long-names', { preset: LONGEST_NAMES }, ({ tapById }) =>
+    tapById('coin-toss', 'choose-home', 'choose-away'),
   ),
-  createPreMatchScene('before-format', {}, ({ tap }) => tap('open-format')),
-  createPreMatchScene('before-format-quarters', {}, ({ tap }) =>
-    tap('open-format', 'format-periods'),
+  createPreMatchScene('before-format', {}, ({ tapById }) => tapById('open-format')),
+  createPreMatchScene('before-format-quarters', {}, ({ tapById }) =>
+    tapById('open-format', 'format-periods'),
   ),
-  createPreMatchScene('before-period-length', {}, ({ tap }) =>
-    tap('open-format', 'format-period-length'),
+  createPreMatchScene('before-period-length', {}, ({ tapById }) =>
+    tapById('open-format', 'format-period-length'),
   ),
-  createPreMatchScene('before-keypad-error', {}, ({ tap }) =>
-    tap('open-format', 'format-period-length', 'open-keypad', 'key-7', 'key-5'),
+  createPreMatchScene('before-keypad-error', {}, ({ tapById }) =>
+    tapById('open-format', 'format-period-length', 'open-keypad', 'key-7', 'key-5'),
   ),
-  createPreMatchScene('before-team-size', {}, ({ tap }) => tap('open-format', 'format-team-size')),
-  createPreMatchScene('before-kit', {}, ({ tap }) => tap('kit-home')),
-  createPreMatchScene('before-kit-second-color', {}, ({ tap }) => tap('kit-home', 'second-color')),
+  createPreMatchScene('before-team-size', {}, ({ tapById }) =>
+    tapById('open-format', 'format-team-size'),
+  ),
+  createPreMatchScene('before-kit', {}, ({ tapById }) => tapById('kit-home')),
+  createPreMatchScene('before-kit-second-color', {}, ({ tapById }) =>
+    tapById('kit-home', 'second-color'),
+  ),
   createTossScene('heads', 0),
   createTossScene('tails', 0.9, 'choose-home'),
   createTossScene('done', 0, 'choose-home', 'choose-home'),

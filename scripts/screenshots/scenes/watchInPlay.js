@@ -28,10 +28,10 @@ async function recordManyEvents({ recordEvent, skipSeconds }) {
   }
 }
 
-async function pauseFor({ hold, skipSeconds }, pauseSec) {
-  await hold('pause')
+async function pauseFor({ holdById, skipSeconds }, pauseSec) {
+  await holdById('pause')
   await skipSeconds(pauseSec)
-  await hold('pause')
+  await holdById('pause')
 }
 
 async function reachAddedTime(watch) {
@@ -56,9 +56,9 @@ function createCrownScene(name, detentCounts, prepare) {
 }
 
 function createTapScene(name, options, ...ids) {
-  return createMatchScene(name, options, async ({ skipSeconds, tap }) => {
+  return createMatchScene(name, options, async ({ skipSeconds, tapById }) => {
     await skipSeconds(2048)
-    await tap(...ids)
+    await tapById(...ids)
   })
 }
 
@@ -71,7 +71,7 @@ export const scenes = [
   }),
   createMatchScene('play-paused', {}, async (watch) => {
     await watch.skipSeconds(1985)
-    await watch.hold('pause')
+    await watch.holdById('pause')
     await watch.skipSeconds(124)
   }),
   createMatchScene('play-regulation-end', {}, async (watch) => {
@@ -95,12 +95,12 @@ export const scenes = [
     },
   ),
   createTapScene('play-free', FREE),
-  addNotice(createTapScene('play-free-notice', { ...FREE, ...UNNAMED }), ({ tap }) =>
-    tap('team-home'),
+  addNotice(createTapScene('play-free-notice', { ...FREE, ...UNNAMED }), ({ tapById }) =>
+    tapById('team-home'),
   ),
-  addNotice(createTapScene('play-hold-hint', {}), ({ tap }) => tap('pause')),
-  addNotice(createTapScene('play-locked-hint', {}, 'open-controls', 'lock'), ({ tap }) =>
-    tap('touch-lock'),
+  addNotice(createTapScene('play-hold-hint', {}), ({ tapById }) => tapById('pause')),
+  addNotice(createTapScene('play-locked-hint', {}, 'open-controls', 'lock'), ({ tapById }) =>
+    tapById('touch-lock'),
   ),
   createMatchScene('play-sixty-events', UNNAMED, async (watch) => {
     await recordManyEvents(watch)
@@ -113,24 +113,24 @@ export const scenes = [
     await watch.skipSeconds(600)
   }),
   createMatchScene('play-no-added-time', {}, ({ skipSeconds }) => skipSeconds(2700)),
-  createMatchScene('play-locked', {}, async ({ tap, hold }) => {
-    await tap('open-controls', 'lock')
-    await hold('touch-lock')
+  createMatchScene('play-locked', {}, async ({ tapById, holdById }) => {
+    await tapById('open-controls', 'lock')
+    await holdById('touch-lock')
   }),
-  addNotice(createTapScene('play-undo', UNNAMED), async ({ recordEvent, tap }) => {
+  addNotice(createTapScene('play-undo', UNNAMED), async ({ recordEvent, tapById }) => {
     await recordEvent('home', 'sub', 4, 12)
-    await tap('open-controls', 'undo')
+    await tapById('open-controls', 'undo')
   }),
   createMatchScene('play-write-failed', {}, async (watch) => {
     await watch.evaluateEnvironment(({ watch: { keyValueStorage } }) => {
       keyValueStorage.faults.isDiskFull = true
     })
-    await watch.hold('pause')
+    await watch.holdById('pause')
   }),
   createMatchScene('play-ambient', UNNAMED, async (watch) => {
     await watch.skipSeconds(1800)
     await watch.recordEvent('away', 'sinBin', 7)
-    await watch.hold('pause')
+    await watch.holdById('pause')
     await enterAmbient(watch)
   }),
   createMatchScene('play-ambient-added-time', {}, async (watch) => {
@@ -139,16 +139,16 @@ export const scenes = [
   }),
 
   createCrownScene('pause', [3]),
-  createCrownScene('resume', [3], ({ hold }) => hold('pause')),
+  createCrownScene('resume', [3], ({ holdById }) => holdById('pause')),
   createCrownScene('goal', [3, -3]),
   createCrownScene('goal-cancel', [3, -3, 3, -3]),
   createCrownScene('undo', [-3], ({ recordEvent }) => recordEvent('home', 'yellow', 4)),
   createCrownScene('undo-refused', [-3]),
 
   createTapScene('entry-type', {}, 'team-home'),
-  createMatchScene('entry-type-added-time', UNNAMED, async ({ skipSeconds, tap }) => {
+  createMatchScene('entry-type-added-time', UNNAMED, async ({ skipSeconds, tapById }) => {
     await skipSeconds(2790)
-    await tap('team-home')
+    await tapById('team-home')
   }),
   createMatchScene('entry-number', {}, async ({ recordEvent }) => {
     await recordEvent('home', 'yellow', 3)
@@ -192,25 +192,25 @@ export const scenes = [
   }),
 
   createTapScene('controls', {}, 'open-controls'),
-  addNotice(createTapScene('controls-hold-hint', {}, 'open-controls'), ({ tap }) =>
-    tap('end-period'),
+  addNotice(createTapScene('controls-hold-hint', {}, 'open-controls'), ({ tapById }) =>
+    tapById('end-period'),
   ),
   createTapScene('controls-free', FREE, 'open-controls'),
   createMatchScene('controls-corrections', {}, async (watch) => {
-    await watch.hold('pause')
-    await watch.tap('open-controls')
-    await watch.get('open-shift-kickoff').hover()
+    await watch.holdById('pause')
+    await watch.tapById('open-controls')
+    await watch.getById('open-shift-kickoff').hover()
   }),
   createMatchScene('controls-end', {}, async (watch) => {
-    await watch.tap('open-controls')
-    await watch.get('open-discard').hover()
+    await watch.tapById('open-controls')
+    await watch.getById('open-discard').hover()
     await scrollToEnd(watch)
   }),
   createTapScene('controls-added-time', {}, 'open-controls', 'open-added-time', 'increase'),
-  createMatchScene('controls-shorten-pause', {}, async ({ hold, skipSeconds, tap }) => {
-    await hold('pause')
+  createMatchScene('controls-shorten-pause', {}, async ({ holdById, skipSeconds, tapById }) => {
+    await holdById('pause')
     await skipSeconds(642)
-    await tap('open-controls', 'open-shorten-pause')
+    await tapById('open-controls', 'open-shorten-pause')
   }),
   createTapScene('controls-shift-kickoff', {}, 'open-controls', 'open-shift-kickoff', 'increase'),
   createTapScene('controls-abandon', {}, 'open-controls', 'open-abandon'),
@@ -221,28 +221,28 @@ export const scenes = [
     await watch.skipSeconds(600)
     await watch.recordEvent('away', 'sinBin', 3)
     await watch.recordEvent('home', 'sub', 1, 23)
-    await watch.tap('open-controls', 'open-events')
+    await watch.tapById('open-controls', 'open-events')
   }),
-  createMatchScene('controls-event-types', UNNAMED, async ({ recordEvent, tap }) => {
+  createMatchScene('controls-event-types', UNNAMED, async ({ recordEvent, tapById }) => {
     await recordEvent('home', 'red', 1)
-    await tap('team-home', 'event-type-goal', 'own-goal', 'player-2')
-    await tap('team-away', 'event-type-yellow', 'bench', 'recipient-official')
+    await tapById('team-home', 'event-type-goal', 'own-goal', 'player-2')
+    await tapById('team-away', 'event-type-yellow', 'bench', 'recipient-official')
     await recordEvent('away', 'yellow', 3)
     await recordEvent('away', 'yellow', 3)
-    await tap('sending-off-confirm', 'open-controls', 'open-events')
+    await tapById('sending-off-confirm', 'open-controls', 'open-events')
   }),
   createMatchScene('controls-event-detail', {}, async (watch) => {
     await watch.recordEvent('home', 'yellow', 4)
-    await watch.tap('open-controls', 'open-events', 'event-0')
+    await watch.tapById('open-controls', 'open-events', 'event-0')
   }),
   createMatchScene('controls-substitution-detail', {}, async (watch) => {
     await watch.recordEvent('home', 'sub', 4, 'unknown')
-    await watch.tap('open-controls', 'open-events', 'event-0')
+    await watch.tapById('open-controls', 'open-events', 'event-0')
   }),
   ...['yellow', 'red'].map((type) =>
     createMatchScene(`controls-offence-${type}`, {}, async (watch) => {
       await watch.recordEvent('home', type, 4)
-      await watch.tap('open-controls', 'open-events', 'event-0', 'edit-offence')
+      await watch.tapById('open-controls', 'open-events', 'event-0', 'edit-offence')
     }),
   ),
 ]

@@ -46,7 +46,7 @@ export function createScene(name, setup, run) {
     async run(preview) {
       await preview.evaluateEnvironment(({ clock }, speed) => clock.setSpeed(speed), CLOCK_SPEED)
       const driver = createWatchDriver(preview)
-      await driver.get('start-screen').waitFor()
+      await driver.getById('start-screen').waitFor()
       await run?.({ ...preview, ...driver })
     },
   }
@@ -55,8 +55,8 @@ export function createScene(name, setup, run) {
 /** A scene that starts on the pre-match screen. `preset` overrides fields of the cup preset. */
 export function createPreMatchScene(name, { preset, ...setup }, run) {
   return createScene(name, { presets: [buildPreset(preset)], ...setup }, async (watch) => {
-    await watch.tap('preset-preset-1')
-    if (setup.subscription !== 'free') await watch.tap('crown-hint-done')
+    await watch.tapById('preset-preset-1')
+    if (setup.subscription !== 'free') await watch.tapById('crown-hint-done')
     await run?.(watch)
   })
 }
@@ -64,7 +64,7 @@ export function createPreMatchScene(name, { preset, ...setup }, run) {
 /** A scene that starts at the kickoff. */
 export function createMatchScene(name, options, run) {
   return createPreMatchScene(name, options, async (watch) => {
-    await watch.hold('kickoff')
+    await watch.holdById('kickoff')
     await run(watch)
   })
 }
@@ -86,8 +86,8 @@ export function addNotice(scene, action) {
 }
 
 /** Lets the notice of the last action expire. */
-export function waitForNotice({ get }) {
-  return get('notice').waitFor({ state: 'detached' })
+export function waitForNotice({ getById }) {
+  return getById('notice').waitFor({ state: 'detached' })
 }
 
 export function scrollToEnd({ turnCrown }) {

@@ -52,7 +52,7 @@ export function CardEditor({ match }) {
   const { t } = localization
   const styles = useThemedStyles(createStyles)
   const { distanceUnit } = useSelector(selectSettings)
-  const { status, workout, retry } = useWorkout(match.id)
+  const { status, workout, retryRead } = useWorkout(match.id)
   const { cardRef, shareCard, isSharing, errorMessage } = useCardSharing(match)
   const [showsScore, setShowsScore] = useState(true)
   const [showsNames, setShowsNames] = useState(false)
@@ -80,7 +80,7 @@ export function CardEditor({ match }) {
             <InlineNotice
               tone="warning"
               message={t('card.workoutFailed')}
-              action={{ label: t('common.actions.retry'), onPress: retry }}
+              action={{ label: t('common.actions.retry'), onPress: retryRead }}
             />
           )}
           <CardPreview>{card}</CardPreview>

@@ -9,7 +9,7 @@ export function LockedFeatures() {
       icon="lock-outline"
       title={t('matchDetail.locked.title')}
       message={t('matchDetail.locked.message')}
-      action={{ label: t('matchDetail.locked.action'), onPress: () => requireSubscription() }}
+      action={{ label: t('matchDetail.locked.action'), onPress: requireSubscription }}
     />
   )
 }

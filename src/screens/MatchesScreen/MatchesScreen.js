@@ -81,7 +81,7 @@ export function MatchesScreen({ navigation }) {
         label={t('matches.locked.title', { count: lockedCount })}
         description={t('matches.locked.description')}
         hasChevron
-        onPress={() => requireSubscription()}
+        onPress={requireSubscription}
         testID="locked-matches"
       />
     </Section>

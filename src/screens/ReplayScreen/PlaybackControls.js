@@ -77,7 +77,7 @@ export function PlaybackControls({ timeline, playback }) {
               style={styles.slider}
               testID="replay-scrubber"
               onSlidingStart={() => playback.setIsScrubbing(true)}
-              onValueChange={playback.seek}
+              onValueChange={playback.seekToTime}
               onSlidingComplete={() => playback.setIsScrubbing(false)}
             />
           </>

@@ -40,10 +40,10 @@ export function usePlayback(durationMs, { startsPlaying }) {
     setIsPaused(isPlaying)
   }
 
-  function seek(targetMs) {
+  function seekToTime(targetMs) {
     if (hasEnded) setIsPaused(true)
     setTimeMs(targetMs)
   }
 
-  return { timeMs, isPlaying, hasEnded, isScrubbing, togglePlayback, seek, setIsScrubbing }
+  return { timeMs, isPlaying, hasEnded, isScrubbing, togglePlayback, seekToTime, setIsScrubbing }
 }

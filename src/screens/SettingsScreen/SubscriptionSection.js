@@ -35,7 +35,7 @@ export function SubscriptionSection() {
           }
           hasChevron
           testID="settings-subscribe"
-          onPress={() => requireSubscription()}
+          onPress={requireSubscription}
         />
       </Section>
     )

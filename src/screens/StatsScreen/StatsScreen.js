@@ -47,7 +47,7 @@ function SeasonStats({ seasonMonths, currentMonth }) {
           icon="lock-outline"
           title={t('stats.locked.title')}
           message={t('stats.locked.message')}
-          action={{ label: t('matchDetail.locked.action'), onPress: () => requireSubscription() }}
+          action={{ label: t('matchDetail.locked.action'), onPress: requireSubscription }}
         />
       )}
     </>

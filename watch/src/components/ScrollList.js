@@ -83,7 +83,7 @@ export function ScrollList({ header, isFlat = false, testID, children }) {
   const trackScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y))
   useCrownScroll(scrollViewRef, scrollY, maxScrollY)
 
-  const curveRow = (row) => row && <CurvedRow scrollY={scrollY}>{row}</CurvedRow>
+  const renderCurvedRow = (row) => row && <CurvedRow scrollY={scrollY}>{row}</CurvedRow>
 
   return (
     <View testID={testID} style={styles.screen}>
@@ -97,7 +97,7 @@ export function ScrollList({ header, isFlat = false, testID, children }) {
         onContentSizeChange={(_width, height) => setMaxScrollY(Math.max(height - DIAL_SIZE, 0))}
       >
         {header}
-        {isRound && !isFlat ? Children.map(children, curveRow) : children}
+        {isRound && !isFlat ? Children.map(children, renderCurvedRow) : children}
       </Animated.ScrollView>
       {maxScrollY > 0 && <PositionIndicator scrollY={scrollY} maxScrollY={maxScrollY} />}
     </View>

@@ -9,7 +9,7 @@ function getCharacterWidth(character) {
   return character.codePointAt(0) >= FIRST_WIDE_CODE_POINT ? 2 : 1
 }
 
-function takeWidth(text, maxWidth) {
+function truncateToWidth(text, maxWidth) {
   let width = 0
   return [...text]
     .filter((character) => (width += getCharacterWidth(character)) <= maxWidth)
@@ -17,16 +17,16 @@ function takeWidth(text, maxWidth) {
 }
 
 function shortenName(name) {
-  if (takeWidth(name, MAX_SHORT_NAME_WIDTH) === name) return name
-  return `${takeWidth(name, MAX_SHORT_NAME_WIDTH - 1).trimEnd()}…`
+  if (truncateToWidth(name, MAX_SHORT_NAME_WIDTH) === name) return name
+  return `${truncateToWidth(name, MAX_SHORT_NAME_WIDTH - 1).trimEnd()}…`
 }
 
-function takeCode(text) {
-  return [...takeWidth(text.toUpperCase(), CODE_LENGTH + 1)].slice(0, CODE_LENGTH).join('')
+function createCode(text) {
+  return [...truncateToWidth(text.toUpperCase(), CODE_LENGTH + 1)].slice(0, CODE_LENGTH).join('')
 }
 
-const getPrefixCode = (name) => takeCode(name.replace(/[\s.]/g, ''))
-const getInitialsCode = (name) => takeCode(name.replace(/(\S)\S*\s*/gu, '$1'))
+const getPrefixCode = (name) => createCode(name.replace(/[\s.]/g, ''))
+const getInitialsCode = (name) => createCode(name.replace(/(\S)\S*\s*/gu, '$1'))
 
 /** Returns the first kind of code that tells the teams apart. An unnamed team has an empty code. */
 function createCodes(names) {

@@ -21,8 +21,8 @@ export function SendingOffScreen({ notice: { side, playerNumber, playerName } })
   const { t } = useI18n()
   const dispatch = useDispatch()
   const team = useTeams()[side]
-  const dismiss = () => dispatch(dismissSecondCaution())
-  useBackAction(dismiss)
+  const dismissScreen = () => dispatch(dismissSecondCaution())
+  useBackAction(dismissScreen)
 
   return (
     <View testID="watch-sending-off-screen" style={styles.screen}>
@@ -59,7 +59,7 @@ export function SendingOffScreen({ notice: { side, playerNumber, playerName } })
         testID="watch-sending-off-confirm"
         tone="redCard"
         label={t('sendingOff.confirm')}
-        onPress={dismiss}
+        onPress={dismissScreen}
       />
     </View>
   )

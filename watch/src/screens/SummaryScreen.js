@@ -89,8 +89,8 @@ export function SummaryScreen() {
   const summary = summarizeMatch(createMatchRecord(match))
   const { shootout } = summary
   const { icon, color } = TRANSFER_SYMBOLS[transferStatus]
-  const close = () => dispatch(closeSummary())
-  useBackAction(close)
+  const closeScreen = () => dispatch(closeSummary())
+  useBackAction(closeScreen)
 
   return (
     <View testID="watch-summary-screen" style={styles.screen}>
@@ -134,7 +134,7 @@ export function SummaryScreen() {
           testID="watch-summary-done"
           label={t('summary.done')}
           isDisabled={transferStatus === 'saving'}
-          onPress={close}
+          onPress={closeScreen}
         />
       )}
     </View>

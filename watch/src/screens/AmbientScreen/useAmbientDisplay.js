@@ -21,30 +21,30 @@ export function useAmbientDisplay() {
     const time = { nowMs: readNowMs(store.getState(), clock), wallMs: clock.getWallMs() }
     return { ...getAmbientDisplay(match, time, localization), wallMs: time.wallMs }
   }, [clock, localization, match, store])
-  const [shown, setShown] = useState(readDisplay)
+  const [snapshot, setSnapshot] = useState(readDisplay)
 
   useEffect(() => {
     let shownText = null
     let shownWallMs = 0
-    function redraw() {
+    function updateDisplay() {
       const { display, validMs, wallMs } = readDisplay()
       const text = JSON.stringify(display)
       // The offset changes together with a value, unless no value has changed for a whole interval.
       if (text !== shownText || wallMs - shownWallMs >= OFFSET_INTERVAL_MS) {
-        setShown({ display, wallMs })
+        setSnapshot({ display, wallMs })
         shownText = text
         shownWallMs = wallMs
       }
       ambient.setRedrawInterval(validMs)
     }
 
-    const unsubscribe = ambient.onRedraw(redraw)
-    redraw()
+    const unsubscribe = ambient.onRedraw(updateDisplay)
+    updateDisplay()
     return () => {
       unsubscribe()
       ambient.setRedrawInterval(null)
     }
   }, [ambient, readDisplay])
 
-  return { ...shown.display, offset: getBurnInOffset(shown.wallMs) }
+  return { ...snapshot.display, offset: getBurnInOffset(snapshot.wallMs) }
 }

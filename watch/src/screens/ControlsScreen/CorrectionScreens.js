@@ -28,7 +28,7 @@ function DurationEditor({ valueSec, range: { minSec, maxSec }, onChange, onSave,
   const { t } = useI18n()
   const router = useRouter()
 
-  function save() {
+  function saveCorrection() {
     onSave()
     router.closeAll()
   }
@@ -45,7 +45,7 @@ function DurationEditor({ valueSec, range: { minSec, maxSec }, onChange, onSave,
         isDisabled: valueSec >= maxSec,
         onPress: () => onChange(Math.min(getSteppedSec(valueSec, 1), maxSec)),
       }}
-      confirm={{ label: t('actions.save'), onPress: save }}
+      confirm={{ label: t('actions.save'), onPress: saveCorrection }}
       onBack={router.close}
       {...editorProps}
     />
