@@ -68,5 +68,5 @@ export function OptionDialog({ visible, title, options, value, onChange, onDismi
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: MIN_TOUCH_SIZE },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: 8 },
 })

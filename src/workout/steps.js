@@ -17,13 +17,13 @@ function createStep(start, end, startIndex) {
 
 /** Gives a step that no runner could make the median velocity of the steps around it. */
 function correctJump(step, index, steps) {
-  const window = steps.slice(
+  const nearbySteps = steps.slice(
     Math.max(0, index - MEDIAN_RADIUS_STEPS),
     index + MEDIAN_RADIUS_STEPS + 1,
   )
   const median = {
-    x: getMedian(window.map(({ velocity }) => velocity.x)),
-    y: getMedian(window.map(({ velocity }) => velocity.y)),
+    x: getMedian(nearbySteps.map(({ velocity }) => velocity.x)),
+    y: getMedian(nearbySteps.map(({ velocity }) => velocity.y)),
   }
   const isJump =
     getMagnitude(step.velocity) > MAX_SPEED_MPS ||

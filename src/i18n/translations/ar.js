@@ -12,7 +12,7 @@ export default {
       decrease: 'إنقاص %{label}',
       increase: 'زيادة %{label}',
     },
-    loading: 'جارٍ التحميل',
+    loading: 'يجري التحميل',
     tabs: { matches: 'المباريات', presets: 'القوالب', stats: 'الإحصاءات', settings: 'الإعدادات' },
     form: {
       discardTitle: 'تجاهل التغييرات؟',
@@ -138,7 +138,7 @@ export default {
       seasonStart: 'بداية الموسم',
       offenceCodes: 'رموز مخالفات FA',
       offenceCodesDescription:
-        'يضيف الرموز الإنجليزية \u2066C1–C7\u2069 و\u2066S1–S7\u2069 إلى التقارير',
+        'يضيف الرموز الإنجليزية \u2066C1–\u2060C7\u2069 و\u2066S1–\u2060S7\u2069 إلى التقارير',
     },
     watch: {
       title: 'الساعة',
@@ -339,7 +339,7 @@ export default {
     },
     watch: {
       checking: {
-        label: 'جارٍ البحث عن ساعتك',
+        label: 'يجري البحث عن ساعتك',
         help: 'يستغرق ذلك لحظة. أبقِ البلوتوث مفعّلًا وساعتك قريبة.',
       },
       connected: {
@@ -553,7 +553,7 @@ export default {
     },
     watchStatus: {
       received: 'على ساعتك',
-      sending: 'جارٍ الإرسال إلى ساعتك',
+      sending: 'يجري الإرسال إلى ساعتك',
       waiting: 'بانتظار ساعتك',
       noWatch: 'محفوظ على هذا الهاتف، لا ساعة مرتبطة',
     },
@@ -574,7 +574,7 @@ export default {
       quarterLength: 'مدة الربع',
       halfTime: 'بين الشوطين',
       quarterBreak: 'بين الأرباع',
-      extraTimeBreak: 'الاستراحة قبل الوقت الإضافي',
+      extraTimeBreak: 'الاستراحة قبله',
       players: 'اللاعبون',
       teamSize: 'لاعبو كل فريق',
       minPlayers: 'الحد الأدنى للعب',
@@ -583,7 +583,7 @@ export default {
       sinBinCountsAsCaution: 'احتساب الاستبعاد المؤقت إنذارًا',
       ifLevel: 'عند التعادل',
       extraTime: 'الوقت الإضافي',
-      extraPeriodLength: 'مدة الشوط الإضافي',
+      extraPeriodLength: 'مدة كل شوط',
       shootout: 'ركلات الترجيح',
       minuteUnit: 'د',
       minuteRange: 'اختر عدد دقائق بين %{min} و%{max}',
@@ -808,9 +808,9 @@ export default {
     importDescription: 'تُضاف إلى ما على هذا الهاتف. ملفات حتى %{size} غيغابايت.',
     shareTitle: 'حفظ نسخة Refdial الاحتياطية',
     steps: {
-      exporting: 'جارٍ إنشاء النسخة',
-      checking: 'جارٍ فحص النسخة',
-      importing: 'جارٍ استيراد النسخة',
+      exporting: 'يجري إنشاء النسخة',
+      checking: 'يجري فحص النسخة',
+      importing: 'يجري استيراد النسخة',
     },
     percent: '\u2066%{value}%\u2069',
     keepOpen: 'أبقِ Refdial مفتوحًا حتى الانتهاء.',
@@ -967,11 +967,11 @@ export default {
     playAgain: 'تشغيل من جديد',
     position: 'الموضع في الإعادة',
     pitch: 'ملعب يعرض الفريقين وأهدافهما',
-    availableUntil: 'متاحة حتى %{day}، %{time}. المواقع للتوضيح فقط.',
+    availableUntil: 'متاحة حتى %{day} عند %{time}. المواقع توضيحية.',
     kickoff: 'ركلة البداية',
     goal: 'هدف!',
     ownGoal: 'هدف عكسي',
-    penaltyGoal: 'هدف من ركلة جزاء!',
+    penaltyGoal: 'هدف بركلة جزاء!',
     penaltyMinute: '\u2066%{minute}\u2069 (جزاء)',
     ownGoalMinute: '\u2066%{minute}\u2069 (عكسي)',
     shootout: 'ركلات الترجيح',

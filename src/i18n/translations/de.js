@@ -16,7 +16,7 @@ export default {
     tabs: { matches: 'Spiele', presets: 'Vorlagen', stats: 'Statistik', settings: 'Optionen' },
     form: {
       discardTitle: 'Änderungen verwerfen?',
-      discardMessage: 'Sie wurden nicht gespeichert.',
+      discardMessage: 'Deine Änderungen sind nicht gespeichert.',
       discard: 'Verwerfen',
       keepEditing: 'Weiter bearbeiten',
       saveFailed:
@@ -85,10 +85,10 @@ export default {
   paywall: {
     title: 'Lass den Notizblock zu Hause',
     benefits: {
-      events: 'Tore, Karten und Wechsel am Handgelenk',
+      events: 'Tore, Karten, Wechsel per Uhr',
       reports: 'Unterschriftsreife Spielberichte',
       workout: 'Distanz, Herzfrequenz und Heatmap',
-      history: 'Jedes Spiel und jede Saison im Archiv',
+      history: 'Alle Spiele im Archiv',
     },
     choosePlan: 'Abo wählen',
     plans: { monthly: 'Monatlich', yearly: 'Jährlich' },
@@ -100,7 +100,7 @@ export default {
     renewal: '%{price}, mit automatischer Verlängerung bis zur Kündigung.',
     freeTimer: 'Der Timer bleibt immer kostenlos.',
     restore: 'Wiederherstellen',
-    links: { terms: 'Bedingungen', privacy: 'Datenschutz' },
+    links: { terms: 'AGB', privacy: 'Datenschutz' },
     unlocked: 'Abo aktiv. Alles ist freigeschaltet.',
     notices: {
       slow: 'Der Store antwortet noch nicht …',
@@ -129,7 +129,7 @@ export default {
       trial: 'Kostenlose Testphase',
       active: 'Abonniert',
       manage: 'Abo verwalten',
-      manageDescription: 'Nächste Zahlung ansehen oder kündigen',
+      manageDescription: 'Zahlungen ansehen, Abo kündigen',
     },
     referee: {
       title: 'Schiedsrichter',
@@ -529,7 +529,7 @@ export default {
       teams: 'Teams',
       addSquad: 'Kader hinzufügen',
       format: 'Format',
-      sizeShortcut: '%{size} vs. %{size}',
+      sizeShortcut: '%{size}er',
       periods: 'Spielabschnitte',
       halves: 'Halbzeiten',
       quarters: 'Viertel',
@@ -537,7 +537,7 @@ export default {
       quarterLength: 'Je Viertel',
       halfTime: 'Halbzeitpause',
       quarterBreak: 'Viertelpause',
-      extraTimeBreak: 'Pause vor der Verlängerung',
+      extraTimeBreak: 'Pause davor',
       players: 'Spieler',
       teamSize: 'Spieler pro Team',
       minPlayers: 'Mindestzahl',
@@ -546,13 +546,13 @@ export default {
       sinBinCountsAsCaution: 'Zeitstrafe zählt als Verwarnung',
       ifLevel: 'Bei Gleichstand',
       extraTime: 'Verlängerung',
-      extraPeriodLength: 'Je Hälfte der Verlängerung',
+      extraPeriodLength: 'Je Hälfte',
       shootout: 'Elfmeterschießen',
       minuteUnit: 'min',
       minuteRange: 'Wähle %{min} bis %{max} Minuten',
       playerRange: 'Wähle %{min} bis %{max} Spieler',
       minAboveTeamSize: 'Die Mindestzahl darf nicht über %{size} Spielern pro Team liegen',
-      setUpTeam: 'Name, Trikot, Kader',
+      setUpTeam: 'Team einrichten',
     },
     team: { title: { home: 'Heimteam', away: 'Gastteam' }, name: 'Teamname', done: 'Fertig' },
     kit: {
@@ -939,7 +939,7 @@ export default {
     kickMissed: 'Kein Tor',
     result: {
       win: 'Sieger: %{team}',
-      shootoutWin: 'Sieger im Elfmeterschießen: %{team}',
+      shootoutWin: 'Sieger i. E.: %{team}',
       draw: 'Unentschieden',
       goalless: 'Torloses Unentschieden',
       unrecorded: 'Kein Ergebnis erfasst',

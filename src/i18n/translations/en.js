@@ -442,7 +442,7 @@ export default {
     captureFailed: 'The card could not be created. Free up some space on the phone and try again.',
     shareFailed: 'The card could not be shared. Try again.',
     locked: {
-      title: 'Cards need a subscription',
+      title: 'Social cards need a subscription',
       message: 'Subscribe to share any match as a picture, with the result and your heatmap.',
     },
   },

@@ -87,7 +87,7 @@ export default {
     },
     choosePlan: 'プランを選択',
     plans: { monthly: '月額', yearly: '年額' },
-    prices: { monthly: '月額%{price}', yearly: '年額%{price}' },
+    prices: { monthly: '%{price}/月', yearly: '%{price}/年' },
     trial: { other: '%{count}日間無料' },
     startTrial: '無料体験を始める',
     subscribe: '登録する',
@@ -156,7 +156,7 @@ export default {
     progress: 'ステップ%{step}/%{total}',
     slides: {
       watch: {
-        title: '試合の進行を手元で',
+        title: '試合進行を手元で',
         message:
           'Wear OSウォッチにRefdialをインストールしましょう。スマホの電源が切れていても、試合時間と中断時間を計り、終了前に振動で知らせます。',
       },
@@ -171,7 +171,7 @@ export default {
           'サブスクリプションに登録すると、ウォッチで記録した得点やカードがA4の報告書に。あとは署名して送るだけです。',
       },
       privacy: {
-        title: 'シーズンの記録はあなたのもの',
+        title: 'シーズンの記録は\nあなたのもの',
         message:
           'アカウントもサーバーもありません。試合、心拍数、ルートはウォッチとスマホだけに保存されます。',
       },
@@ -273,7 +273,7 @@ export default {
     fixture: '%{home} 対 %{away}',
     quickMatch: 'クイック試合',
     empty: {
-      title: '試合はまだありません。ウォッチで始めましょう。',
+      title: '試合はまだありません\nウォッチで始めよう',
       message: 'スマホを持たずに出ても、終了した試合はあとで自動的に届きます。',
       guide: 'ウォッチの使い方',
     },
@@ -320,7 +320,7 @@ export default {
         help: 'Wear OSウォッチをこのスマホとペア設定し、ウォッチのPlayストアからRefdialをインストールしてください。',
       },
       notInstalled: {
-        label: 'ウォッチにRefdialがありません',
+        label: 'ウォッチにアプリなし',
         help: 'ウォッチでPlayストアを開き、Refdialをインストールしてください。',
       },
       unsupported: {
@@ -335,7 +335,7 @@ export default {
   },
   matchDetail: {
     header: {
-      versus: '対',
+      versus: 'vs',
       halfTime: '前半 %{score}',
       penalties: 'PK %{score}',
       abandoned: '中止',
@@ -458,7 +458,7 @@ export default {
     cautions: '警告',
     sendingsOff: '退場',
     sinBins: 'シンビン',
-    officialCards: 'チーム役員へのカード',
+    officialCards: '役員へのカード',
     unrecordedNote: { other: '得点とカードの平均には、スコア未記録の%{count}試合を含みません。' },
     matchesByMonth: '月別の試合数',
     monthMatches: { other: '%{month}：%{count}試合' },
@@ -491,7 +491,7 @@ export default {
       playerCount: { other: '%{count}人' },
       moreOptions: '%{name}のその他の操作',
       duplicate: '複製',
-      copyName: '%{name}（コピー）',
+      copyName: '%{name}の複製',
       deleteTitle: '%{name}を削除しますか？',
       deleteMessage: 'ウォッチからも削除されます。過去の試合は変わりません。',
     },
@@ -596,7 +596,7 @@ export default {
       playersTitle: '競技者 · %{total}',
       skippedTitle: '見出しとして除外 · %{total}',
       line: '%{lineNumber}行目',
-      noPlayersTitle: '競技者が見つかりません',
+      noPlayersTitle: '競技者がいません',
       noPlayersMessage: '「7 佐藤 翔」のように、背番号と氏名が必要です。',
       existingPlayers: { other: 'このチームにはすでに%{count}人います' },
       merge: 'メンバーに追加',
@@ -631,11 +631,11 @@ export default {
   },
   workout: {
     unreadable: {
-      title: 'ワークアウトを開けませんでした',
+      title: '記録を開けません',
       message: 'この試合のスコアとイベントに影響はありません。',
     },
     empty: {
-      title: 'ワークアウトの記録なし',
+      title: 'ワークアウト未記録',
       message: 'この試合の心拍数とルートはウォッチから届いていません。',
     },
     totals: {
@@ -736,7 +736,7 @@ export default {
     export: 'バックアップを書き出す',
     exportDescription: '試合、ワークアウト、プリセット、設定',
     import: 'バックアップを読み込む',
-    importDescription: 'このスマホのデータに追加します。最大%{size} GB。',
+    importDescription: '今のデータに追加（最大%{size}GB）',
     shareTitle: 'Refdialのバックアップを保存',
     steps: {
       exporting: 'バックアップを作成中',
@@ -745,7 +745,7 @@ export default {
     },
     percent: '%{value}%',
     keepOpen: '完了するまでRefdialを開いたままにしてください。',
-    importedTitle: 'バックアップを読み込みました',
+    importedTitle: '読み込み完了',
     incompleteTitle: '一部の項目を除外しました',
     incompleteMessage: '以下の破損した項目を除き、すべてバックアップされています。',
     counts: {
@@ -762,7 +762,7 @@ export default {
       failed:
         'バックアップを作成できませんでした。再試行し、失敗が続く場合はスマホを再起動してください。',
     },
-    importFailedTitle: 'バックアップを読み込めません',
+    importFailedTitle: '読み込めませんでした',
     importErrors: {
       foreign:
         'Refdialのバックアップではありません。名前が「refdial-backup」で始まるファイルを選んでください。データは変更されていません。',
@@ -908,11 +908,11 @@ export default {
       message: 'リプレイの保存期間は24時間です。試合は残っているので、すぐに作り直せます。',
     },
     unreadable: {
-      title: 'このリプレイを開けませんでした',
+      title: 'リプレイを開けません',
       message: 'ファイルが見つからないか、破損しています。試合は残っているので、作り直せます。',
     },
     failed: {
-      title: 'リプレイを作成できませんでした',
+      title: 'リプレイを作れません',
       message: 'スマホの空き容量を増やして再試行してください。',
     },
     locked: {

@@ -72,5 +72,5 @@ test('explains a missing heatmap when the workout cannot be read', async () => {
 test('locks when the subscription lapses', async () => {
   const { billing } = await openCard()
   await act(async () => billing.setSubscription('expired'))
-  expect(screen.getByText('Cards need a subscription')).toBeOnTheScreen()
+  expect(screen.getByText('Social cards need a subscription')).toBeOnTheScreen()
 })

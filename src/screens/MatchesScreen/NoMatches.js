@@ -17,7 +17,7 @@ export function NoMatches({ watchState }) {
   return (
     <EmptyState
       icon="whistle"
-      title={t('matches.empty.title')}
+      title={isSupported ? t('matches.empty.title') : t('matches.watch.unsupported.label')}
       message={needsSetUp ? t(`matches.watch.${watchState}.help`) : t('matches.empty.message')}
       action={isSupported ? guideAction : undefined}
     />

@@ -58,7 +58,7 @@ export default {
     skip: 'ليس الآن',
   },
   preMatch: {
-    format: '\u2066%{periodCount} × %{periodMin}\u2069 د',
+    format: '%{periodCount} × %{periodMin} د',
     changeFormat: 'تغيير النظام، %{format}',
     changeKit: 'تغيير ألوان %{team}',
     swapColors: 'تبديل الألوان',
@@ -111,7 +111,7 @@ export default {
     paused: 'متوقف',
     added: 'بدل ضائع %{minutes} د',
     addMinutes: '%{clock} · أضف %{minutes} د',
-    addNothing: '%{clock} · بلا بدل ضائع',
+    addNothing: '%{clock} · بلا إضافة',
     ring: 'الوقت المنقضي',
     holdToPause: 'اضغط مطولًا للإيقاف',
     holdToResume: 'اضغط مطولًا للاستئناف',
@@ -155,7 +155,7 @@ export default {
   controls: {
     title: 'التحكم',
     more: 'المزيد',
-    added: 'بدل ضائع',
+    added: 'الضائع',
     events: 'الأحداث',
     end: 'إنهاء',
     lock: 'قفل',
@@ -188,7 +188,7 @@ export default {
     abandon: {
       title: 'إيقاف نهائي',
       message: 'تُحفظ الدقيقة والنتيجة. أضف السبب من هاتفك.',
-      hold: 'اضغط مطولًا للإيقاف',
+      hold: 'اضغط مطولًا للتأكيد',
     },
     discard: {
       title: 'حذف المباراة',
@@ -275,7 +275,7 @@ export default {
       extra2: 'اضغط مطولًا للشوط\u00a02',
     },
     holdForStep: {
-      extraTime: 'اضغط مطولًا للإضافي',
+      extraTime: 'اضغط مطولًا\nللوقت الإضافي',
       shootout: 'اضغط مطولًا للترجيح',
       finish: 'اضغط مطولًا للإنهاء',
     },

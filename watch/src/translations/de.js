@@ -114,7 +114,7 @@ export default {
     paused: 'Pausiert',
     added: 'Plus %{minutes} min',
     addMinutes: '%{clock} · plus %{minutes} min',
-    addNothing: '%{clock} · keine Nachspielzeit',
+    addNothing: '%{clock} · Zeit ist um',
     ring: 'Verstrichene Zeit',
     holdToPause: 'Halten: pausieren',
     holdToResume: 'Halten: fortsetzen',
@@ -184,7 +184,7 @@ export default {
     abandon: {
       title: 'Spiel abbrechen',
       message: 'Minute und Spielstand bleiben. Ergänze den Grund am Handy.',
-      hold: 'Halten: Spielabbruch',
+      hold: 'Halten: Abbruch',
     },
     discard: {
       title: 'Spiel verwerfen',
@@ -271,7 +271,7 @@ export default {
       extra2: 'Halten: 2. Halbzeit',
     },
     holdForStep: {
-      extraTime: 'Halten: Verlängerung',
+      extraTime: 'Halten: Verläng.',
       shootout: 'Halten: Elfmeter',
       finish: 'Halten: beenden',
     },

@@ -26,7 +26,9 @@ function GoalPicker({ selection }) {
   const isCancel = selection === 'cancel'
   return (
     <>
-      <Caption>{t('crown.goalFor')}</Caption>
+      <View aria-hidden={isCancel} style={isCancel && styles.invisible}>
+        <Caption>{t('crown.goalFor')}</Caption>
+      </View>
       <View style={styles.choices}>
         {SIDES.map((side) => (
           <View key={side} style={side !== selection && styles.unselected}>
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
   },
   caption: { maxWidth: 116 },
   choices: { height: 62, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  invisible: { opacity: 0 },
   unselected: { opacity: 0.45 },
 })
