@@ -1,3 +1,6 @@
+// Expected dates are literals, so they must not depend on the machine's time zone.
+process.env.TZ = 'UTC'
+
 // These packages publish only ES modules or untranspiled React Native source.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
