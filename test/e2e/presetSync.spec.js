@@ -22,6 +22,13 @@ async function importHomeSquad(text) {
   await expect(preview.phone.getByTestId('import-confirm')).toBeHidden()
 }
 
+/** Runs in the page. The list accepts a drag once it has measured its rows and positioned each. */
+function isRowPositioned(handle) {
+  let ancestor = handle
+  while (getComputedStyle(ancestor).position !== 'absolute') ancestor = ancestor.parentElement
+  return ancestor.querySelectorAll('[data-testid="player-handle"]').length === 1
+}
+
 async function saveFromTeamScreen() {
   await preview.phone.getByTestId('team-done').click()
   await preview.tapPhone('Save')
@@ -52,6 +59,7 @@ test('dragging a player changes the saved order', async ({ page }) => {
   await importHomeSquad('1 Ana Costa\n7 Sam Reid\n9 Kim Berg')
 
   const handles = phone.getByTestId('player-handle')
+  await expect.poll(() => handles.first().evaluate(isRowPositioned)).toBe(true)
   await handles.first().hover()
   const { x, y, width, height } = await handles.last().boundingBox()
   await page.mouse.down()

@@ -69,6 +69,8 @@ export function SquadList({ players, kitColors, scrollViewRef, onChange, onEdit 
         overDrag="vertical"
         activeItemScale={1.02}
         dragActivationDelay={0}
+        // By default, a movement of 5 dp before the next frame cancels the drag.
+        dragActivationFailOffset={Infinity}
         scrollableRef={scrollViewRef}
         renderItem={({ item: player }) => (
           <PlayerRow
