@@ -129,6 +129,19 @@ export const scenes = [
     await watch.evaluateEnvironment(({ connection }) => connection.toPhone.dropNext())
     await abandonMatch(watch)
   }),
+  createMatchScene('after-summary-saving', {}, async (watch) => {
+    await watch.evaluateEnvironment(({ watch: { files } }) => {
+      files.writeText = () => new Promise(() => {})
+    })
+    await abandonMatch(watch)
+  }),
+  createMatchScene('after-summary-update-required', {}, async (watch) => {
+    await watch.evaluateEnvironment(({ connection }) => {
+      connection.toPhone.dropNext()
+      return connection.phoneChannel.send(`${JSON.stringify({ schemaVersion: 999 })}\n{}`)
+    })
+    await abandonMatch(watch)
+  }),
   createMatchScene('after-start-waiting', {}, async (watch) => {
     await watch.evaluateEnvironment(({ connection }) => connection.setConnected(false))
     await abandonMatch(watch)

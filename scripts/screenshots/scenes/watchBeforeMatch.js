@@ -64,6 +64,9 @@ export const scenes = [
   createLoadFailureScene('damaged', ({ watch }) =>
     watch.keyValueStorage.setItem('slice:match', '{'),
   ),
+  createLoadFailureScene('newer', ({ watch }) =>
+    watch.keyValueStorage.setItem('slice:match', '{"version":99,"data":{}}'),
+  ),
   createScene('before-permission', UNDETERMINED, ({ tapById }) => tapById('quick-match')),
   createScene('before-crown-hint', {}, ({ tapById }) => tapById('quick-match')),
   createScene('before-crown-hint-end', {}, async (watch) => {
